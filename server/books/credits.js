@@ -1,0 +1,43 @@
+import { negate } from '@nameplate/common/money';
+import { sql } from '../db/sql.js';
+
+/** Makes those who read a party's debts and then act on them take turns. */
+export const lockParties = (db, partyIds) =>
+  db.run(
+    sql`select from parties where id = any(${partyIds}) order by id for no key update`,
+  );
+
+/** Unspent credit by the document `d` that holds it, oldest first. */
+export const creditsWhere = (partyId, condition) => sql`
+  select e.against_id, e.store_id, -sum(e.amount) as amount
+  from party_entries e left join documents d on d.id = e.against_id
+  where e.party_id = ${partyId} and ${condition}
+  group by e.against_id, e.store_id having sum(e.amount) < 0
+  order by min(e.id)`;
+
+/** Credit that a party may use or take back: not the deposit on an order still open. */
+export const freeCredits = (partyId, storeId) =>
+  creditsWhere(
+    partyId,
+    sql`e.store_id = ${storeId} and not (
+      coalesce(d.type, '') in ('sales_preorder', 'pending_outbound')
+      and exists (select from documents o where o.order_id = d.order_id and o.is_open))`,
+  );
+
+/** The pair of party entries that pays one document's debt from another's credit. */
+export const offset = (partyId, amount, { from, to }) => [
+  {
+    partyId,
+    storeId: from.storeId,
+    againstId: from.againstId,
+    kind: 'offset',
+    amount,
+  },
+  {
+    partyId,
+    storeId: to.storeId,
+    againstId: to.againstId,
+    kind: 'offset',
+    amount: negate(amount),
+  },
+];

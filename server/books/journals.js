@@ -1,0 +1,133 @@
+// The only code that writes the money journals and their running totals.
+import { groupBy } from '@nameplate/common/lists';
+import { isZero, negate, sumOf } from '@nameplate/common/money';
+import { columns, insertAll, raw, sql } from '../db/sql.js';
+
+const JOURNALS = {
+  ledger: {
+    table: 'ledger_entries',
+    shape: { accountId: 'uuid', kind: 'text', amount: 'numeric' },
+  },
+  party: {
+    table: 'party_entries',
+    shape: {
+      partyId: 'uuid',
+      storeId: 'uuid',
+      againstId: 'uuid',
+      kind: 'text',
+      amount: 'numeric',
+    },
+  },
+  sales: {
+    table: 'sales_entries',
+    shape: {
+      saleId: 'uuid',
+      storeId: 'uuid',
+      partyId: 'uuid',
+      salespersonId: 'uuid',
+      channel: 'text',
+      purchasedOn: 'date',
+      productId: 'uuid',
+      qty: 'int',
+      revenue: 'numeric',
+      cost: 'numeric',
+    },
+  },
+  profit: {
+    table: 'profit_entries',
+    shape: {
+      storeId: 'uuid',
+      kind: 'text',
+      category: 'text',
+      amount: 'numeric',
+    },
+  },
+  storeDebt: {
+    table: 'store_debt_entries',
+    shape: { debtorId: 'uuid', creditorId: 'uuid', amount: 'numeric' },
+  },
+  subsidy: {
+    table: 'subsidy_entries',
+    shape: { claimId: 'uuid', lineSeq: 'int', kind: 'text', amount: 'numeric' },
+  },
+};
+
+const NAMES = Object.keys(JOURNALS);
+const eachJournal = entriesOf =>
+  Object.fromEntries(
+    NAMES.map((name, index) => [name, entriesOf(name, index)]),
+  );
+
+/** "Books" are a list of entries for each journal. */
+export const emptyBooks = () => eachJournal(() => []);
+
+const isWorthWriting = entry =>
+  entry.amount === undefined || !isZero(entry.amount);
+
+/** One change for each row of a running total, in the order in which rows are locked. */
+const changesBy = (entries, keyOf) =>
+  [...groupBy(entries, keyOf)]
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .map(([, group]) => ({ ...group[0], amount: sumOf(group, 'amount') }));
+
+/**
+ * Appends the entries, leaving out those of nothing, and moves the balances.
+ * Whoever first reads what a party owes must hold `lockParties`.
+ */
+export function writeBooks(
+  { db, company, today },
+  given,
+  { causeId, documentId = null, date = today, isReversal = false },
+) {
+  const books = eachJournal(name => (given[name] ?? []).filter(isWorthWriting));
+  const origin = {
+    companyId: company.id,
+    causeId,
+    documentId,
+    date,
+    isReversal,
+  };
+
+  const entries = NAMES.filter(name => books[name].length > 0).map(name =>
+    insertAll(JOURNALS[name].table, books[name], JOURNALS[name].shape, origin),
+  );
+  const parties = changesBy(
+    books.party,
+    entry => entry.partyId + entry.storeId,
+  ).map(
+    ({ partyId, storeId, amount }) => sql`
+      insert into party_balances as b (company_id, party_id, store_id, balance, last_entry_on)
+      values (${company.id}, ${partyId}, ${storeId}, ${amount}, ${today})
+      on conflict (party_id, store_id) do update
+      set balance = b.balance + excluded.balance, last_entry_on = excluded.last_entry_on`,
+  );
+  const accounts = changesBy(books.ledger, entry => entry.accountId).map(
+    ({ accountId, amount }) =>
+      sql`update accounts set balance = balance + ${amount} where id = ${accountId}`,
+  );
+  return Promise.all(
+    [...entries, ...parties, ...accounts].map(statement => db.run(statement)),
+  );
+}
+
+const opposite = entry =>
+  entry.amount === undefined
+    ? {
+        ...entry,
+        qty: -entry.qty,
+        revenue: negate(entry.revenue),
+        cost: negate(entry.cost),
+      }
+    : { ...entry, amount: negate(entry.amount) };
+
+/** The books that undo all that one cause wrote. Write them with `isReversal`. */
+export async function reversalOf(db, causeId) {
+  const written = await Promise.all(
+    Object.values(JOURNALS).map(({ table, shape }) =>
+      db.rows(
+        sql`select ${columns(Object.keys(shape))} from ${raw(table)} where cause_id = ${causeId} order by id`,
+      ),
+    ),
+  );
+  return eachJournal((_, index) => written[index].map(opposite));
+}

@@ -1,0 +1,19 @@
+import { deleteExpired } from './auth/expiry.js';
+import { createContext } from './http/context.js';
+
+const EVERY_MS = 15 * 60 * 1000;
+
+// Every server process runs these, so each must be safe to run twice at once.
+const chores = [deleteExpired];
+
+export function startChores(app, services) {
+  const timer = setInterval(() => {
+    const context = createContext(services, null, { log: app.log });
+    for (const chore of chores) {
+      chore(context).catch(error =>
+        app.log.error({ stack: error.stack }, `${chore.name} failed`),
+      );
+    }
+  }, EVERY_MS);
+  app.addHook('onClose', async () => clearInterval(timer));
+}

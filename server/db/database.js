@@ -1,0 +1,111 @@
+import pg from 'pg';
+
+const { builtins, getTypeParser } = pg.types;
+const parseInstant = getTypeParser(builtins.TIMESTAMPTZ);
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.DATE, text => text);
+types.setTypeParser(builtins.INT8, Number);
+types.setTypeParser(builtins.TIMESTAMPTZ, text =>
+  parseInstant(text).toISOString(),
+);
+
+const DEADLOCK = '40P01';
+const ATTEMPTS = 3;
+
+const statementNames = new Map();
+
+function statementName(text) {
+  if (!statementNames.has(text))
+    statementNames.set(text, `s${statementNames.size}`);
+  return statementNames.get(text);
+}
+
+const camelCase = name =>
+  name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+function toRecords({ fields, rows }) {
+  const names = fields.map(field => camelCase(field.name));
+  return rows.map(values => {
+    const record = {};
+    names.forEach((name, index) => {
+      record[name] = values[index];
+    });
+    return record;
+  });
+}
+
+/** Queries take a `sql` template and answer records with camelCase fields. */
+function queriesOn(send) {
+  /** Statements are prepared once. `replan` is for those whose best plan depends on the values. */
+  async function rows({ text, values }, { replan = false } = {}) {
+    const name = replan ? undefined : statementName(text);
+    return toRecords(await send({ name, text, values, rowMode: 'array' }));
+  }
+  return {
+    rows,
+    row: async (...query) => (await rows(...query))[0],
+    run: rows,
+  };
+}
+
+const ignore = () => {};
+
+async function inTransaction(pool, work) {
+  const client = await pool.connect();
+  // A cut connection also fails the running query, which is where it is reported.
+  client.on('error', ignore);
+  let hasEnded = false;
+  // Work that outlives a failed sibling must not run outside the transaction.
+  const send = query =>
+    hasEnded
+      ? Promise.reject(new Error('The transaction has ended.'))
+      : client.query(query);
+  const db = { ...queriesOn(send), transaction: inner => inner(db) };
+  let isBroken = false;
+  try {
+    await client.query('begin');
+    const result = await Promise.resolve(db)
+      .then(work)
+      .finally(() => (hasEnded = true));
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback').catch(() => (isBroken = true));
+    throw error;
+  } finally {
+    client.off('error', ignore);
+    client.release(isBroken);
+  }
+}
+
+/** `connection` is whatever `pg` takes: `{ connectionString }` or its parts. */
+export function openDatabase(connection) {
+  const pool = new pg.Pool({
+    ...connection,
+    types,
+    // Queries started together on one transaction share a round trip, and run in order.
+    pipeline: true,
+    connectionTimeoutMillis: 10_000,
+    // Compiling a query costs more than any of ours takes to run.
+    options: '-c jit=off -c random_page_cost=1.1',
+  });
+  // The pool drops an idle connection that breaks, and opens another on demand.
+  pool.on('error', ignore);
+
+  async function transaction(work, attempt = 1) {
+    try {
+      return await inTransaction(pool, work);
+    } catch (error) {
+      if (error.code !== DEADLOCK || attempt === ATTEMPTS) throw error;
+      return transaction(work, attempt + 1);
+    }
+  }
+
+  return {
+    ...queriesOn(query => pool.query(query)),
+    transaction,
+    connection,
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,14 @@
+import { fileURLToPath } from 'node:url';
+import { runner } from 'node-pg-migrate';
+
+/** Brings the database up to date. Servers that start together take turns. */
+export const migrate = connection =>
+  runner({
+    databaseUrl: connection,
+    dir: fileURLToPath(new URL('migrations', import.meta.url)),
+    migrationsTable: 'migrations',
+    direction: 'up',
+    advisoryLockMode: 'wait',
+    singleTransaction: true,
+    log: () => {},
+  });

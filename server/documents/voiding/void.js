@@ -1,0 +1,90 @@
+import { reversalOf } from '../../books/journals.js';
+import { nameFrom, sql } from '../../db/sql.js';
+import { lockUnits } from '../../serials/units.js';
+import { lockLevels } from '../../stock/levels.js';
+import { lockPosted } from '../posted.js';
+import { getDocument } from '../read.js';
+import { announceDocument, writeEffects } from '../write.js';
+import { checkNothingDepends } from './obstacles.js';
+import { reversalEffects } from './reversal.js';
+
+/** What the document did, and how its stock and units stand now. */
+async function lockStoredEffects(context, { id, warehouseId, toWarehouseId }) {
+  const { db } = context;
+  const moved = await db.rows(sql`
+      select product_id, warehouse_id, ${nameFrom('products', 'product_id')} as product_name,
+        sum(qty)::bigint as qty, sum(value) as value, sum(held)::bigint as held,
+        sum(loaned)::bigint as loaned, sum(loaned_value) as loaned_value
+      from stock_movements where document_id = ${id} group by 1, 2`);
+  const [
+    levels,
+    units,
+    formerStates,
+    laterMovements,
+    uses,
+    reversedBooks,
+    reserved,
+  ] = await Promise.all([
+    lockLevels(
+      context,
+      moved.map(place => place.productId),
+      [warehouseId, toWarehouseId],
+    ),
+    lockUnits(
+      context,
+      sql`u.id = any(array(select unit_id from serial_events where document_id = ${id}))`,
+    ),
+    db.rows(sql`
+      select distinct on (unit_id) unit_id, before from serial_events
+      where document_id = ${id} order by unit_id, id`),
+    db.rows(sql`
+      select product_id, warehouse_id, m.document_id, m.qty, m.value,
+        case m.kind when 'void' then d.id else d.source_document_id end as left_with_id
+      from (
+        select product_id, warehouse_id, max(id) as id from stock_movements
+        where document_id = ${id} group by 1, 2 having sum(qty) > 0) own
+      join stock_movements m using (product_id, warehouse_id)
+      left join documents d on d.id = m.document_id
+      where m.id > own.id and m.qty <> 0 order by m.id`),
+    db.rows(
+      sql`select source_document_id, source_seq, qty, net, cost from line_uses where document_id = ${id}`,
+    ),
+    reversalOf(db, id),
+    // For a pending outbound this is what it still holds, after any count freed some.
+    db.rows(sql`
+      select reservation_id, product_id, warehouse_id, sum(reserved)::bigint as reserved
+      from stock_movements where document_id = ${id} or reservation_id = ${id}
+      group by 1, 2, 3 having sum(reserved) <> 0`),
+  ]);
+  return {
+    moved,
+    reserved,
+    levels,
+    units,
+    formerStates,
+    laterMovements,
+    uses,
+    reversedBooks,
+  };
+}
+
+export async function voidDocument(context, id, reason) {
+  const { db, user, now } = context;
+  const { document, warehouses, storeIds } = await lockPosted(context, id);
+  await checkNothingDepends(context, document);
+  const stored = await lockStoredEffects(context, document);
+  const effects = reversalEffects(document, {
+    ...stored,
+    warehouses,
+    user,
+    now,
+  });
+
+  await db.run(sql`
+    update documents
+    set status = 'voided', is_open = false, voided_at = ${now}, voided_by = ${user.id}, void_reason = ${reason}
+    where id = ${id}`);
+  await writeEffects(context, document, effects, 'void');
+  announceDocument(context, document, storeIds);
+  return getDocument(context, id);
+}

@@ -1,0 +1,153 @@
+import { DOCUMENT_TYPES } from '@nameplate/common/documentTypes';
+import { pick, unique } from '@nameplate/common/lists';
+import { writeBooks } from '../books/journals.js';
+import { column, insertAll, join, sql, valuesOf } from '../db/sql.js';
+import { writeUnits } from '../serials/units.js';
+import { writeStock } from '../stock/levels.js';
+
+const HEADER = [
+  'storeId',
+  'type',
+  'status',
+  'number',
+  'partyId',
+  'warehouseId',
+  'toWarehouseId',
+  'toStoreId',
+  'accountId',
+  'sourceDocumentId',
+  'orderId',
+  'isOpen',
+  'discount',
+  'total',
+  'paid',
+  'refund',
+  'subsidyAmount',
+  'useCredit',
+  'isOpening',
+  'channel',
+  'dueDate',
+  'purchasedOn',
+  'note',
+  'draftHash',
+  'createdBy',
+  'savedAt',
+  'queuedAt',
+  'postedAt',
+];
+const NEW_HEADER = join(
+  HEADER.map(field => sql`${column(field)} = excluded.${column(field)}`),
+);
+
+const LINE = {
+  seq: 'int',
+  productId: 'uuid',
+  qty: 'int',
+  unitPrice: 'numeric',
+  discount: 'numeric',
+  net: 'numeric',
+  cost: 'numeric',
+  serials: 'jsonb',
+  componentSerials: 'jsonb',
+  faulty: 'boolean',
+  countedAt: 'timestamptz',
+  outcome: 'jsonb',
+};
+const USE = {
+  sourceDocumentId: 'uuid',
+  sourceSeq: 'int',
+  qty: 'int',
+  net: 'numeric',
+  cost: 'numeric',
+};
+
+/** The counter's row stays locked until commit, so numbers have no gaps. */
+const nextNumber = ({ storeId, type }, today) => ({
+  counting: sql`
+    with counter as (
+      insert into document_counters as c (store_id, type, date, last) values (${storeId}, ${type}, ${today}, 1)
+      on conflict (store_id, type, date) do update set last = c.last + 1
+      returning last::text)`,
+  number: sql`(
+    select concat_ws('-', ${DOCUMENT_TYPES[type].prefix}::text, code, ${today.replaceAll('-', '')}::text,
+      lpad(last, greatest(length(last), 4), '0'))
+    from counter, stores where id = ${storeId})`,
+});
+
+/** Stores a draft or a posted document in place of any draft before it, and numbers a posted one. */
+export function writeDocument({ db, company, now, today }, document) {
+  const { id, lines, replacesDraft } = document;
+  const { counting = sql``, number } =
+    document.status === 'posted' ? nextNumber(document, today) : {};
+  const header = {
+    ...pick(document, HEADER),
+    id,
+    companyId: company.id,
+    number,
+    savedAt: now,
+  };
+  return Promise.all([
+    replacesDraft &&
+      db.run(sql`delete from document_lines where document_id = ${id}`),
+    db.run(
+      sql`${counting} insert into documents ${valuesOf(header)} on conflict (id) do update set ${NEW_HEADER}`,
+    ),
+    db.run(
+      insertAll('document_lines', lines, LINE, {
+        companyId: company.id,
+        documentId: id,
+      }),
+    ),
+  ]);
+}
+
+const TYPES_THAT_STAY_OPEN = Object.keys(DOCUMENT_TYPES).filter(
+  type => DOCUMENT_TYPES[type].staysOpen,
+);
+
+function writeUses({ db, company }, documentId, uses) {
+  if (uses.length === 0) return null;
+  return Promise.all([
+    db.run(
+      insertAll('line_uses', uses, USE, { companyId: company.id, documentId }),
+    ),
+    db.run(sql`
+      update documents d set is_open = status = 'posted' and
+        (select sum(qty) from document_lines where document_id = d.id) >
+        (select sum(qty) from line_uses where source_document_id = d.id)
+      where id = any(${unique(uses.map(use => use.sourceDocumentId))}) and type = any(${TYPES_THAT_STAY_OPEN})`),
+  ]);
+}
+
+/** `kind` is the document's type when it is posted, or else 'void' or 'close'. */
+export function writeEffects(context, document, effects, kind) {
+  const origin = { causeId: document.id, documentId: document.id };
+  return Promise.all([
+    writeStock(context, effects.stock, {
+      ...origin,
+      kind,
+      movedAt: effects.units.origin.movedAt,
+    }),
+    writeUnits(context, effects.units),
+    writeUses(context, document.id, effects.uses),
+    writeBooks(context, effects.books, {
+      ...origin,
+      isReversal: kind === 'void',
+    }),
+  ]);
+}
+
+/** Tells those who may open the document, and everyone in the stores whose stock or books it changed. */
+export function announceDocument(
+  { announce },
+  { type, storeId, toStoreId },
+  changedStoreIds,
+) {
+  const storeIds = [storeId, toStoreId].filter(Boolean);
+  announce({ topic: 'documents', storeIds, roles: DOCUMENT_TYPES[type].roles });
+  if (changedStoreIds)
+    announce({
+      topic: 'stock',
+      storeIds: unique([...storeIds, ...changedStoreIds]),
+    });
+}

@@ -1,0 +1,32 @@
+import { buildServer } from './app.js';
+import { createMailer, createSmsGateway } from './auth/senders.js';
+import { checkReachable, runCommand } from './command.js';
+import { openDatabase } from './db/database.js';
+import { migrate } from './db/migrate.js';
+import { readSettings } from './settings.js';
+
+await runCommand(async environment => {
+  const settings = readSettings(environment);
+  const db = openDatabase({ connectionString: settings.DATABASE_URL });
+  await checkReachable(db);
+  await migrate(db.connection);
+
+  const sender =
+    settings.MAIL_FROM ??
+    `Nameplate <no-reply@${new URL(settings.PUBLIC_URL).hostname}>`;
+  const app = await buildServer({
+    db,
+    clock: () => new Date(),
+    mail: settings.SMTP_URL && createMailer(settings.SMTP_URL, sender),
+    sms: settings.SMS_URL && createSmsGateway(settings.SMS_URL),
+    dataKey: settings.DATA_KEY,
+    publicUrl: settings.PUBLIC_URL,
+    trustProxy: settings.TRUSTED_PROXIES,
+    logger: { level: settings.LOG_LEVEL },
+  });
+  await app.listen({ host: settings.HOST, port: settings.PORT });
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => app.close().then(db.close));
+  }
+});

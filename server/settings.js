@@ -1,0 +1,70 @@
+import { z } from 'zod';
+
+const isLocal = url =>
+  ['localhost', '127.0.0.1', '[::1]'].includes(new URL(url).hostname);
+
+const address = (protocol, example) => {
+  const hint = `must be an address such as ${example}`;
+  return z.string(hint).regex(protocol, { error: hint, abort: true });
+};
+
+const webAddress = example =>
+  address(/^https?:\/\//, example)
+    .refine(URL.canParse, {
+      error: `must be an address such as ${example}`,
+      abort: true,
+    })
+    .refine(
+      url => url.startsWith('https:') || isLocal(url),
+      'must use https unless it is on this machine',
+    );
+
+const KEY_HINT =
+  'must be 32 bytes in base64, as `openssl rand -base64 32` prints';
+const PORT_HINT = 'must be a port number';
+
+const schema = z.object({
+  DATABASE_URL: address(
+    /^postgres(ql)?:\/\//,
+    'postgresql://user:password@host/nameplate',
+  ),
+  PORT: z.coerce
+    .number(PORT_HINT)
+    .int(PORT_HINT)
+    .min(0, PORT_HINT)
+    .max(65535, PORT_HINT),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: webAddress('https://shop.example.com').transform(url =>
+    url.replace(/\/+$/, ''),
+  ),
+  DATA_KEY: z
+    .base64(KEY_HINT)
+    .transform(text => Buffer.from(text, 'base64'))
+    .refine(key => key.length === 32, KEY_HINT),
+  TRUSTED_PROXIES: z.string().default('loopback'),
+  LOG_LEVEL: z
+    .enum(['error', 'warn', 'info'], 'must be error, warn or info')
+    .default('info'),
+  SMTP_URL: address(/^smtps?:\/\//, 'smtps://user:password@host').optional(),
+  MAIL_FROM: z.string().optional(),
+  SMS_URL: webAddress('https://sms.example.com/send').optional(),
+});
+
+export class SettingsError extends Error {}
+
+/** Reads all settings, or only those in `names`. An empty one counts as not set. */
+export function readSettings(environment, names = Object.keys(schema.shape)) {
+  const wanted = schema.pick(
+    Object.fromEntries(names.map(name => [name, true])),
+  );
+  const result = wanted.safeParse(
+    Object.fromEntries(
+      names.map(name => [name, environment[name] || undefined]),
+    ),
+  );
+  if (result.success) return result.data;
+  const faults = result.error.issues.map(
+    issue => `${issue.path[0]} ${issue.message}.`,
+  );
+  throw new SettingsError(faults.join('\n'));
+}
