@@ -23,10 +23,10 @@ const allIcons = {
   regex: '^lucide-react-native$',
   message: 'Import icons one by one: the whole set adds 2.2 MB.',
 };
-const phoneOnly = folders(
-  ['device'],
-  'Only index.js imports it. Call useDevice().',
-);
+const phoneOnly = {
+  regex: '^(\\.\\./)+device',
+  message: 'Only index.js imports it. Call useDevice().',
+};
 const screens = folders(['screens'], 'Imports run from screens inwards.');
 const views = folders(
   ['components', 'navigation'],

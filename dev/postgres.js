@@ -9,6 +9,8 @@ import { SettingsError } from '../server/settings.js';
 // Debian's and Homebrew's. Left alone, `pg` picks TCP, where Debian wants a password.
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 
+export const DEV_DATABASE = 'nameplate_dev';
+
 export function databaseUrl(name) {
   const { DATABASE_URL, PGHOST, PGPORT = 5432, PGUSER } = process.env;
   if (DATABASE_URL)

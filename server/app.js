@@ -1,4 +1,6 @@
+import formbody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import {
@@ -10,6 +12,7 @@ import { PUBLIC, admit } from './http/access.js';
 import { addRoute } from './http/addRoute.js';
 import { answerError } from './http/errors.js';
 import { notFound } from './http/refusals.js';
+import { publicPages } from './public/routes.js';
 import { apiRoutes } from './routes.js';
 import { createVault } from './vault.js';
 
@@ -57,6 +60,7 @@ export async function buildServer({
   await app.register(
     async api => {
       acceptEmptyJson(api);
+      await api.register(multipart);
       for (const route of apiRoutes) addRoute(api, services, route);
       api.get(
         '/openapi.json',
@@ -65,6 +69,14 @@ export async function buildServer({
       );
     },
     { prefix: '/api' },
+  );
+
+  await app.register(
+    async pages => {
+      await pages.register(formbody);
+      for (const route of publicPages) addRoute(pages, services, route);
+    },
+    { prefix: '/public' },
   );
 
   startChores(app, services);

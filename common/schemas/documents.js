@@ -53,6 +53,7 @@ export const draftDocument = z.object({
   toWarehouseId: orNull(id),
   partyId: orNull(id),
   sourceDocumentId: orNull(id),
+  jobId: orNull(id).describe('The job that a sale supplies parts for'),
   discount: amount.default(ZERO),
   paid: amount.default(ZERO),
   accountId: orNull(id).describe("Defaults to the store's first account"),

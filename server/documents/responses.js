@@ -88,6 +88,7 @@ export const documentSummary = link.extend({
 
 export const document = documentSummary.extend({
   sourceDocumentId: maybeString,
+  jobId: maybeString,
   discount: money,
   refund: money,
   subsidyAmount: money,

@@ -16,6 +16,7 @@ const HEADER = [
   'toStoreId',
   'accountId',
   'sourceDocumentId',
+  'jobId',
   'orderId',
   'isOpen',
   'discount',

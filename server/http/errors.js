@@ -61,10 +61,8 @@ export function answerError(error, request, reply) {
   }
   // Not the whole error: PostgreSQL's detail quotes the row, secrets and all.
   request.log.error({ code: error.code, stack: error.stack }, 'request failed');
-  return reply
-    .code(500)
-    .send({
-      code: 'server_error',
-      message: 'The server ran into a problem. Try again.',
-    });
+  return reply.code(500).send({
+    code: 'server_error',
+    message: 'The server ran into a problem. Try again.',
+  });
 }

@@ -4,7 +4,7 @@ import { UNIT_STATE } from './UnitChanges.js';
 
 const STATE_FIELDS = Object.keys(UNIT_STATE);
 const stateOf = table =>
- join(STATE_FIELDS.map(field => sql`${table}.${column(field)}`));
+  join(STATE_FIELDS.map(field => sql`${table}.${column(field)}`));
 
 const NEW_UNIT = {
   id: 'uuid',

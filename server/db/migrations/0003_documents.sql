@@ -18,6 +18,7 @@ create table documents (
   to_store_id uuid,
   account_id uuid,
   source_document_id uuid,
+  job_id uuid,
   -- The first document of the order that this one belongs to.
   order_id uuid,
   -- An order or loan of which something is left.

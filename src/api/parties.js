@@ -1,0 +1,3 @@
+import { api } from './client';
+
+export const addParty = party => api.post('/parties', party);

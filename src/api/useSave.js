@@ -1,0 +1,24 @@
+import { useMutation } from '@tanstack/react-query';
+import { showError, showSuccess } from '../utils/toast';
+import { queryClient } from './queryClient';
+
+/**
+ * A write, after which every screen reloads. `done` is the toast on success. A
+ * refusal is a toast, and also marks its field if the `form` has that field.
+ */
+export const useSave = (write, { done, form, onSuccess, onError } = {}) =>
+  useMutation({
+    mutationFn: values => write(values),
+    onSuccess(answer) {
+      form?.reset(form.getValues());
+      if (done) showSuccess(done);
+      onSuccess?.(answer);
+      queryClient.invalidateQueries();
+    },
+    onError(error) {
+      if (form && error.field in form.getValues())
+        form.setError(error.field, { message: error.message });
+      showError(error.message);
+      onError?.(error);
+    },
+  });

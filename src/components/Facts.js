@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Lays Facts out in two columns. */
+export function Facts({ children }) {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+/** A label over a `value` or over children, and nothing without either. `onPress` makes it a link. */
+export function Fact({ label, value, tone, wide, onPress, children }) {
+  const hasValue = Boolean(value) || value === 0;
+  if (!hasValue && !children) return null;
+  const Cell = onPress ? Touchable : View;
+  return (
+    <Cell
+      onPress={onPress}
+      style={[styles.cell, wide && styles.wide, onPress && styles.link]}
+    >
+      <Text variant="caption">{label}</Text>
+      {hasValue && (
+        <Text variant="strong" tone={tone}>
+          {value}
+          {onPress && '\u00A0›'}
+        </Text>
+      )}
+      {children}
+    </Cell>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space.sm,
+  },
+  cell: { width: '48.5%', gap: 1 },
+  wide: { width: '100%' },
+  link: { minHeight: size.touch, marginBottom: -7 },
+});

@@ -1,0 +1,32 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { authScreens } from '../screens/auth';
+import { useSession } from '../store/session';
+import { WhileSignedIn } from './WhileSignedIn';
+import { screens } from './screens';
+
+const Stack = createNativeStackNavigator();
+
+export function Navigator() {
+  const isSignedIn = useSession(session => Boolean(session.token));
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }}>
+      {isSignedIn && <WhileSignedIn />}
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {Object.entries(isSignedIn ? screens : authScreens).map(
+            ([name, component]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                initialParams={{}}
+              />
+            ),
+          )}
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,76 @@
+import { isManager } from '@nameplate/common/roles';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useList } from '../../api/queries';
+import { Card } from '../../components/Card';
+import { ChoiceChips } from '../../components/Chips';
+import { Fact, Facts } from '../../components/Facts';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { SearchBox } from '../../components/SearchBox';
+import { useSession } from '../../store/session';
+import { useFormat } from '../../utils/useFormat';
+import { useSearch } from '../../utils/useSearch';
+import { StockPill } from './StockPill';
+
+const FILTERS = [
+  { label: 'Active', value: null },
+  { label: 'Accessories', value: { accessories: true } },
+  { label: 'Disabled only', value: { status: 'disabled' } },
+];
+
+export function ProductsScreen({ navigation: { navigate } }) {
+  const { user, storeId } = useSession();
+  const format = useFormat();
+  const search = useSearch();
+  const [filter, setFilter] = useState(null);
+  const query = useList('/products', { q: search.q, storeId, ...filter });
+  const add = isManager(user) && {
+    label: 'Add a product',
+    onPress: () => navigate('ProductForm'),
+  };
+
+  return (
+    <Screen
+      title="Products"
+      roundButton={add && query.data?.length > 0 && { ...add, icon: Plus }}
+      toolbar={
+        <>
+          <SearchBox
+            placeholder="Name, model or SKU"
+            {...search.box}
+            onScan={() => navigate('Scanner')}
+          />
+          <ChoiceChips options={FILTERS} value={filter} onChange={setFilter} />
+        </>
+      }
+    >
+      <PagedList
+        query={query}
+        isFiltered={Boolean(search.q || filter)}
+        empty={{
+          icon: PackagePlus,
+          title: 'No products yet',
+          message: 'What you sell is listed here.',
+          action: add,
+        }}
+      >
+        {product => (
+          <Card
+            title={product.name}
+            aside={<StockPill product={product} />}
+            onPress={() => navigate('Product', { id: product.id })}
+          >
+            <Facts>
+              <Fact label="SKU" value={product.sku} />
+              <Fact label="Price" value={format.money(product.price)} />
+              <Fact label="Category" value={product.category || 'None'} />
+              <Fact label="Stock" value={format.count(product.qty)} />
+            </Facts>
+          </Card>
+        )}
+      </PagedList>
+    </Screen>
+  );
+}

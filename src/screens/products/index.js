@@ -1,0 +1,7 @@
+import { ProductFormScreen } from './ProductFormScreen';
+import { ProductsScreen } from './ProductsScreen';
+
+export const productsScreens = {
+  Products: ProductsScreen,
+  ProductForm: ProductFormScreen,
+};

@@ -1,0 +1,7 @@
+import { create } from 'zustand';
+
+/** Whether the server answered last time. */
+export const useConnection = create(() => ({ isOnline: true }));
+
+export const useIsOnline = () =>
+  useConnection(connection => connection.isOnline);
