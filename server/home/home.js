@@ -15,6 +15,7 @@ export async function readHome(context) {
       (select count(*) from documents
        where company_id = ${company.id} and store_id = any(${storeIds})
          and is_open and type = 'loan_out' and due_date < ${today}) as overdue_loans,
+      (select count(*) from service_jobs where store_id = any(${storeIds}) and is_open) as open_jobs,
       exists (select from products where company_id = ${company.id}) as has_products,
       exists (select from documents where company_id = ${company.id} and status = 'posted') as has_documents`);
   return { ...home, salesToday: home.week.at(-1).sales };

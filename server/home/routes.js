@@ -9,6 +9,7 @@ const home = z.object({
   week: z.array(z.object({ date: string, sales: money })),
   lowStock: integer,
   overdueLoans: integer,
+  openJobs: integer,
   hasProducts: boolean,
   hasDocuments: boolean,
 });
