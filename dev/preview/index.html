@@ -4,8 +4,10 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Nameplate</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="./favicon.svg" />
     <link rel="stylesheet" href="./preview.css" />
+    <link rel="stylesheet" href="./panel/panel.css" />
+    <link rel="stylesheet" href="./standIns/standIns.css" />
   </head>
   <body>
     <main id="phone"></main>

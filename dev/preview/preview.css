@@ -21,6 +21,7 @@ body {
 }
 
 #phone {
+  position: relative;
   display: flex;
   height: 100%;
   overflow: clip;
