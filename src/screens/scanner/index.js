@@ -1,1 +1,3 @@
-export const scannerScreens = {};
+import { ScannerScreen } from './ScannerScreen';
+
+export const scannerScreens = { Scanner: ScannerScreen };
