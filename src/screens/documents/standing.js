@@ -1,0 +1,60 @@
+// How a document, or a draft on this phone, is put in a few words.
+import { DOCUMENT_TYPES } from '@nameplate/common/documentTypes';
+import { abs, isNegative, isPositive } from '@nameplate/common/money';
+
+const STATUSES = {
+  editing: { label: 'On this phone', tone: 'quiet' },
+  queued: { label: 'Queued', tone: 'waiting' },
+  refused: { label: 'Refused', tone: 'bad' },
+  draft: { label: 'Draft', tone: 'quiet' },
+  open: { label: 'Open', tone: 'neutral' },
+  overdue: { label: 'Overdue', tone: 'bad' },
+  posted: { label: 'Posted', tone: 'good' },
+  voided: { label: 'Voided', tone: 'bad' },
+};
+
+const USED_UP_BY = {
+  sales_preorder: 'filled',
+  pending_outbound: 'delivered',
+  loan_out: 'back or sold',
+};
+
+export const NOBODY = { customer: 'Walk-in', supplier: 'No supplier' };
+
+export const labelOf = ({ type, isOpening }) =>
+  isOpening ? 'Opening stock' : DOCUMENT_TYPES[type].label;
+
+/** The label, for the middle of a sentence. */
+export const nounOf = document => labelOf(document).toLowerCase();
+
+/** The props of its Pill. */
+export function statusOf({ status, isOpen, dueDate }, today) {
+  if (!isOpen) return STATUSES[status];
+  return dueDate && dueDate < today ? STATUSES.overdue : STATUSES.open;
+}
+
+function paymentProgress({ type, total, due }, format) {
+  const fraction = 1 - abs(due) / total;
+  if (isPositive(due)) return { label: `${format.money(due)} due`, fraction };
+  const isReturn = DOCUMENT_TYPES[type].paidLabel === 'Refunded';
+  if (isNegative(due)) {
+    const label = `${format.money(abs(due))} in credit`;
+    return { label, fraction: isReturn ? fraction : 1 };
+  }
+  return { label: isReturn ? 'Settled' : 'Paid in full', fraction: 1 };
+}
+
+/** How far it is paid, delivered or back, as `{ label, fraction }`. Null where nothing is awaited. */
+export function progressOf(document, format) {
+  const { type, status, qty, leftQty, isOpen } = document;
+  const { staysOpen, paidLabel } = DOCUMENT_TYPES[type];
+  if (status === 'voided') return { label: 'Reversed', fraction: 0 };
+  if (status !== 'posted') return null;
+  if (!staysOpen) return paidLabel ? paymentProgress(document, format) : null;
+  if (!isOpen) return { label: 'Nothing left', fraction: 1 };
+  const used = qty - leftQty;
+  return {
+    label: `${format.count(used)} of ${format.count(qty)} ${USED_UP_BY[type]}`,
+    fraction: used / qty,
+  };
+}
