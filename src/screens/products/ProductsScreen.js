@@ -12,11 +12,12 @@ import { SearchBox } from '../../components/SearchBox';
 import { useSession } from '../../store/session';
 import { useFormat } from '../../utils/useFormat';
 import { useSearch } from '../../utils/useSearch';
-import { StockPill } from './StockPill';
+import { StockPill } from '../stock/StockPill';
 
 const FILTERS = [
   { label: 'Active', value: null },
   { label: 'Accessories', value: { accessories: true } },
+  { label: 'Bundles', value: { bundles: true } },
   { label: 'Disabled only', value: { status: 'disabled' } },
 ];
 
@@ -26,6 +27,7 @@ export function ProductsScreen({ navigation: { navigate } }) {
   const search = useSearch();
   const [filter, setFilter] = useState(null);
   const query = useList('/products', { q: search.q, storeId, ...filter });
+  const isFiltered = Boolean(search.q || filter);
   const add = isManager(user) && {
     label: 'Add a product',
     onPress: () => navigate('ProductForm'),
@@ -34,7 +36,9 @@ export function ProductsScreen({ navigation: { navigate } }) {
   return (
     <Screen
       title="Products"
-      roundButton={add && query.data?.length > 0 && { ...add, icon: Plus }}
+      roundButton={
+        add && (isFiltered || query.data?.length > 0) && { ...add, icon: Plus }
+      }
       toolbar={
         <>
           <SearchBox
@@ -48,7 +52,7 @@ export function ProductsScreen({ navigation: { navigate } }) {
     >
       <PagedList
         query={query}
-        isFiltered={Boolean(search.q || filter)}
+        isFiltered={isFiltered}
         empty={{
           icon: PackagePlus,
           title: 'No products yet',

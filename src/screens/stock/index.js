@@ -1,1 +1,7 @@
-export const stockScreens = {};
+import { SerialTraceScreen } from './SerialTraceScreen';
+import { StockLookupScreen } from './StockLookupScreen';
+
+export const stockScreens = {
+  StockLookup: StockLookupScreen,
+  SerialTrace: SerialTraceScreen,
+};
