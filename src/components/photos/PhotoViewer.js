@@ -1,0 +1,95 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { api } from '../../api/client';
+import { useSave } from '../../api/useSave';
+import { colors, space } from '../../theme';
+import { useFormat } from '../../utils/useFormat';
+import { useToggle } from '../../utils/useToggle';
+import { Dialog } from '../Dialog';
+import { IconButton } from '../IconButton';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+import { Photo } from './Photo';
+
+/** One of `photos`, on the whole screen. `onShow` is given another's id, or null to close. */
+export function PhotoViewer({ photos, index, canRemove, onShow }) {
+  const { top, bottom } = useSafeAreaInsets();
+  const format = useFormat();
+  const removing = useToggle();
+  const photo = photos[index];
+  const title = `Photo ${index + 1} of ${photos.length}`;
+  const close = () => onShow(null);
+  const remove = useSave(() => api.delete(`/photos/${photo.id}`), {
+    done: 'Photo removed',
+    onSuccess: close,
+    onError: close,
+  });
+  const stepTo = other => ({
+    color: colors.white,
+    disabled: !other,
+    onPress: () => onShow(other.id),
+  });
+
+  return (
+    <Modal statusBarTranslucent aria-label={title} onRequestClose={close}>
+      <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
+        <Row style={styles.bar}>
+          <IconButton
+            icon={X}
+            label="Close"
+            color={colors.white}
+            onPress={close}
+          />
+          <Text variant="heading" color={colors.white} fill>
+            {title}
+          </Text>
+          {canRemove && (
+            <IconButton
+              icon={Trash}
+              label="Remove photo"
+              color={colors.white}
+              onPress={removing.open}
+            />
+          )}
+        </Row>
+        <Photo id={photo.id} label={title} />
+        <Row style={styles.bar}>
+          <IconButton
+            icon={ChevronLeft}
+            label="Previous photo"
+            {...stepTo(photos[index - 1])}
+          />
+          <Text color={colors.white} align="center" fill>
+            Added {format.dateTime(photo.createdAt)}
+          </Text>
+          <IconButton
+            icon={ChevronRight}
+            label="Next photo"
+            {...stepTo(photos[index + 1])}
+          />
+        </Row>
+      </View>
+      <Dialog
+        toggle={removing}
+        icon={Trash}
+        tone="bad"
+        title="Remove this photo?"
+        message="It cannot be brought back."
+        primary={{
+          label: 'Remove',
+          isBusy: remove.isPending,
+          onPress: remove.mutate,
+        }}
+      />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: colors.text },
+  bar: { padding: space.xs },
+});
