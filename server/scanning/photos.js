@@ -1,18 +1,13 @@
 import { unique } from '@nameplate/common/lists';
 import { cleanCode } from '@nameplate/common/text';
-import { Piscina } from 'piscina';
 import sharp from 'sharp';
+import { inWorker } from '../workers.js';
 
 const LONGEST_SIDE = 2400;
 // Bars are only found within about 15° of level or upright.
 const ANGLES = [0, 30, 60];
 
-const decoders = new Piscina({
-  filename: new URL('./decoder.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 30_000,
-});
+const decode = inWorker(new URL('./decoder.js', import.meta.url));
 
 const asPng = image => image.png({ compressionLevel: 1 }).toBuffer();
 
@@ -35,7 +30,7 @@ export async function codesIn(scan) {
     const turned = sharp(scan)
       .rotate(angle, { background: 'white' })
       .toColourspace('b-w');
-    codes.push(...(await decoders.run(await asPng(turned))));
+    codes.push(...(await decode(await asPng(turned))));
   }
   return unique(codes.map(cleanCode).filter(Boolean));
 }
