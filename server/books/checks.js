@@ -61,6 +61,29 @@ const CHECKS = {
       from party_entries group by 1, 2, 3) e using (company_id, party_id, store_id)
     where coalesce(b.balance, 0) <> coalesce(e.entries, 0)`,
 
+  'Open items equal their entries': sql`
+    select company_id, party_id, against_id, i.amount, e.entries from open_items i
+    full join (
+      select company_id, party_id, store_id, against_id, sum(amount) entries
+      from party_entries group by 1, 2, 3, 4) e using (company_id, party_id, store_id, against_id)
+    where coalesce(i.amount, 0) <> coalesce(e.entries, 0)`,
+
+  'Vouchers moved their amount, or nothing once reversed': sql`
+    select v.company_id, v.number, v.amount, m.moved from vouchers v, lateral (
+      select greatest(sum(amount) filter (where amount > 0), -sum(amount) filter (where amount < 0), 0) as moved
+      from (
+        select sum(amount) as amount from ledger_entries where cause_id = v.id and v.party_id is null group by account_id
+        union all
+        select sum(amount) from party_entries where cause_id = v.id group by against_id) sides) m
+    where m.moved <> case when v.reversed_at is null then abs(v.amount) else 0 end`,
+
+  'The scheme owes exactly the open claims': sql`
+    select c.company_id, c.id, c.status, c.outcome, sum(e.amount) as owed
+    from subsidy_orders c join subsidy_entries e on e.claim_id = c.id
+    group by c.id
+    having sum(e.amount) < 0 or sum(e.amount) <> coalesce(sum(e.amount) filter (
+      where e.kind in ('claim', 'return') and c.status <> 'settled' and c.outcome is null), 0)`,
+
   // Opening stock and opening balances are the owner's own, so have no other side.
   'What each entry adds to a store equals its profit': sql`
     select company_id, cause_id, store_id, sum(amount) as unexplained from (
@@ -81,6 +104,7 @@ const CHECKS = {
       union all select company_id, cause_id, store_id, cost - revenue from sales_entries
       union all select company_id, cause_id, store_id, -amount from profit_entries) entries
     where not exists (select from documents d where d.id = cause_id and d.is_opening)
+      and not exists (select from vouchers v where v.id = cause_id and v.kind = 'opening')
     group by 1, 2, 3 having sum(amount) <> 0`,
 };
 

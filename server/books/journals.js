@@ -70,6 +70,35 @@ const changesBy = (entries, keyOf) =>
     .sort(([a], [b]) => (a < b ? -1 : 1))
     .map(([, group]) => ({ ...group[0], amount: sumOf(group, 'amount') }));
 
+/** A document that is paid as it is posted leaves nothing open, and costs no statement. */
+function openItemChanges({ party }, { companyId, date }) {
+  const changes = changesBy(
+    party,
+    entry => entry.againstId + entry.storeId,
+  ).filter(isWorthWriting);
+  if (changes.length === 0) return [];
+  const { kind, ...shape } = JOURNALS.party.shape;
+  return [
+    sql`${insertAll('open_items', changes, shape, { companyId, openedOn: date })}
+      on conflict (party_id, store_id, against_id) do update set amount = open_items.amount + excluded.amount`,
+  ];
+}
+
+const partyChanges = ({ party }, companyId, today) =>
+  changesBy(party, entry => entry.partyId + entry.storeId).map(
+    ({ partyId, storeId, amount }) => sql`
+      insert into party_balances as b (company_id, party_id, store_id, balance, last_entry_on)
+      values (${companyId}, ${partyId}, ${storeId}, ${amount}, ${today})
+      on conflict (party_id, store_id) do update
+      set balance = b.balance + excluded.balance, last_entry_on = excluded.last_entry_on`,
+  );
+
+const accountChanges = ({ ledger }) =>
+  changesBy(ledger, entry => entry.accountId).map(
+    ({ accountId, amount }) =>
+      sql`update accounts set balance = balance + ${amount} where id = ${accountId}`,
+  );
+
 /**
  * Appends the entries, leaving out those of nothing, and moves the balances.
  * Whoever first reads what a party owes must hold `lockParties`.
@@ -91,22 +120,13 @@ export function writeBooks(
   const entries = NAMES.filter(name => books[name].length > 0).map(name =>
     insertAll(JOURNALS[name].table, books[name], JOURNALS[name].shape, origin),
   );
-  const parties = changesBy(
-    books.party,
-    entry => entry.partyId + entry.storeId,
-  ).map(
-    ({ partyId, storeId, amount }) => sql`
-      insert into party_balances as b (company_id, party_id, store_id, balance, last_entry_on)
-      values (${company.id}, ${partyId}, ${storeId}, ${amount}, ${today})
-      on conflict (party_id, store_id) do update
-      set balance = b.balance + excluded.balance, last_entry_on = excluded.last_entry_on`,
-  );
-  const accounts = changesBy(books.ledger, entry => entry.accountId).map(
-    ({ accountId, amount }) =>
-      sql`update accounts set balance = balance + ${amount} where id = ${accountId}`,
-  );
+  const totals = [
+    ...openItemChanges(books, origin),
+    ...partyChanges(books, company.id, today),
+    ...accountChanges(books),
+  ];
   return Promise.all(
-    [...entries, ...parties, ...accounts].map(statement => db.run(statement)),
+    [...entries, ...totals].map(statement => db.run(statement)),
   );
 }
 

@@ -1,6 +1,7 @@
 import { DOCUMENT_TYPES } from '@nameplate/common/documentTypes';
 import { pick, unique } from '@nameplate/common/lists';
 import { writeBooks } from '../books/journals.js';
+import { nextNumber } from '../db/numbering.js';
 import { column, insertAll, join, sql, valuesOf } from '../db/sql.js';
 import { writeUnits } from '../serials/units.js';
 import { writeStock } from '../stock/levels.js';
@@ -62,24 +63,13 @@ const USE = {
   cost: 'numeric',
 };
 
-/** The counter's row stays locked until commit, so numbers have no gaps. */
-const nextNumber = ({ storeId, type }, today) => ({
-  counting: sql`
-    with counter as (
-      insert into document_counters as c (store_id, type, date, last) values (${storeId}, ${type}, ${today}, 1)
-      on conflict (store_id, type, date) do update set last = c.last + 1
-      returning last::text)`,
-  number: sql`(
-    select concat_ws('-', ${DOCUMENT_TYPES[type].prefix}::text, code, ${today.replaceAll('-', '')}::text,
-      lpad(last, greatest(length(last), 4), '0'))
-    from counter, stores where id = ${storeId})`,
-});
-
 /** Stores a draft or a posted document in place of any draft before it, and numbers a posted one. */
 export function writeDocument({ db, company, now, today }, document) {
   const { id, lines, replacesDraft } = document;
   const { counting = sql``, number } =
-    document.status === 'posted' ? nextNumber(document, today) : {};
+    document.status === 'posted'
+      ? nextNumber(document, DOCUMENT_TYPES[document.type].prefix, today)
+      : {};
   const header = {
     ...pick(document, HEADER),
     id,

@@ -4,7 +4,8 @@ import { writeBooks } from '../books/journals.js';
 import { jsonList, jsonRecord, sql, valuesOf } from '../db/sql.js';
 import { conflict } from '../http/refusals.js';
 
-const CLAIMED = sql`subsidy_entries e where e.claim_id = c.id and e.kind in ('claim', 'return')`;
+/** The entries that make up the amount of the claim c. */
+export const CLAIMED = sql`subsidy_entries e where e.claim_id = c.id and e.kind in ('claim', 'return')`;
 
 /** A sale's claim while someone other than the buyer bears it, with what is left of each line's share. */
 export const liveClaimOf = saleId =>
@@ -70,5 +71,6 @@ export async function openClaim(context, sale, amount) {
     })),
   };
   await writeBooks(context, books, { causeId: id });
+  context.announce({ topic: 'subsidy', storeIds: [storeId] });
   return id;
 }

@@ -1,6 +1,6 @@
 -- The money journals. In each, document_id names the document whose posting or
 -- void wrote the entry, and cause_id names whichever record did: that document,
--- a payment, a job or a subsidy claim.
+-- a voucher, a job or a subsidy claim.
 
 create table ledger_entries (
   id bigint generated always as identity,
@@ -28,8 +28,8 @@ create table party_entries (
   is_reversal boolean not null,
   party_id uuid not null,
   store_id uuid not null,
-  -- The document whose debt or credit this changes; null for money on account.
-  against_id uuid,
+  -- The document, job or voucher whose debt or credit this changes.
+  against_id uuid not null,
   -- Entries of kind 'offset' come in pairs that move credit between documents.
   kind text not null,
   -- Positive where a customer owes us more, or we owe a supplier more.

@@ -1,16 +1,9 @@
+import { findMoneyAgainst } from '../../accounts/openItems.js';
 import { sql } from '../../db/sql.js';
 import { conflict } from '../../http/refusals.js';
 
 export const cannotVoid = (document, obstacle) =>
   conflict('void_blocked', `${document.number} cannot be voided: ${obstacle}`);
-
-/** Whatever else has paid towards the document or spent its credit, and still stands. */
-const findMoneyAgainst = (db, { id }) =>
-  db.row(sql`
-    select (select number from documents where id = e.cause_id) as number
-    from party_entries e
-    where e.against_id = ${id} and e.cause_id <> ${id}
-    group by e.cause_id having sum(e.amount) <> 0`);
 
 /** A claim that this return shrank, and that has been settled or ended, or reopened, since. */
 const findClaimChangedSince = (db, { id }) =>
@@ -37,7 +30,7 @@ export async function checkNothingDepends({ db }, document) {
     );
   if (document.claim)
     throw cannotVoid(document, 'it has a subsidy claim. Withdraw that first.');
-  if (money?.number)
+  if (money?.type === 'document')
     throw cannotVoid(
       document,
       `${money.number} used its credit. Void that first.`,
@@ -45,7 +38,7 @@ export async function checkNothingDepends({ db }, document) {
   if (money)
     throw cannotVoid(
       document,
-      'a later receipt, payment or refund is set against it. Reverse that first.',
+      `${money.number}, a later receipt, payment or refund, is set against it. Reverse that first.`,
     );
   if (changedClaim)
     throw cannotVoid(

@@ -1,0 +1,48 @@
+import { HEADQUARTERS, MANAGERS, STAFF } from './roles.js';
+
+/**
+ * Where a claim stands. That is its status, unless it has ended unpaid: by its
+ * outcome, or because all the goods that it covers have come back.
+ */
+export const STAGE_LABELS = {
+  draft: 'Draft',
+  submitted: 'Submitted',
+  approved: 'Approved',
+  rejected: 'Rejected',
+  settled: 'Settled',
+  billed: 'Billed to customer',
+  written_off: 'Written off',
+  withdrawn: 'Withdrawn',
+  returned: 'Goods returned',
+};
+
+/** In these the amount is on the scheme's account, and the application can be edited. */
+export const OPEN_STAGES = ['draft', 'submitted', 'approved', 'rejected'];
+
+export const isOpenClaim = claim => OPEN_STAGES.includes(claim.stage);
+
+/** Each step leads `from` some stages `to` another. */
+export const CLAIM_STEPS = {
+  submit: { from: ['draft', 'rejected'], to: 'submitted', roles: STAFF },
+  approve: { from: ['submitted'], to: 'approved', roles: STAFF },
+  settle: { from: ['approved'], to: 'settled', roles: HEADQUARTERS },
+  reject: { from: ['submitted', 'approved'], to: 'rejected', roles: STAFF },
+  bill: { from: ['rejected'], to: 'billed', roles: MANAGERS },
+  'write-off': { from: ['rejected'], to: 'written_off', roles: MANAGERS },
+  withdraw: { from: OPEN_STAGES, to: 'withdrawn', roles: MANAGERS },
+};
+
+/** Whoever may take a step may also undo it. */
+export const mayTakeStep = (user, action) =>
+  CLAIM_STEPS[action].roles.includes(user.role);
+
+export const nextSteps = (claim, user) =>
+  Object.keys(CLAIM_STEPS).filter(
+    action =>
+      CLAIM_STEPS[action].from.includes(claim.stage) &&
+      mayTakeStep(user, action),
+  );
+
+/** The only step that can be undone. */
+export const lastStandingStep = claim =>
+  claim.steps.filter(step => !step.undoneAt).at(-1);
