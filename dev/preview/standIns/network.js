@@ -2,13 +2,10 @@ import axios, { AxiosError } from 'axios';
 import { useSwitches } from './switches';
 
 const SLOW_MS = 3000;
-const FAILURE = {
-  status: 500,
-  data: {
-    code: 'server_error',
-    message: 'The server ran into a problem. Try again.',
-  },
-};
+const FAILURE = JSON.stringify({
+  code: 'server_error',
+  message: 'The server ran into a problem. Try again.',
+});
 
 const isConnected = () => navigator.onLine && !useSwitches.getState().isOffline;
 
@@ -39,19 +36,22 @@ export const network = {
   },
 };
 
+const failureOf = config =>
+  new AxiosError('Failing', AxiosError.ERR_BAD_RESPONSE, config, null, {
+    status: 500,
+    headers: { 'content-type': 'application/json' },
+    data:
+      config.responseType === 'arraybuffer'
+        ? new TextEncoder().encode(FAILURE).buffer
+        : FAILURE,
+  });
+
 /** Sends the app's calls to the real server, through whatever trouble is switched on. */
 export async function adapter(config) {
   const { isSlow, isFailing } = useSwitches.getState();
   if (isSlow) await new Promise(resolve => setTimeout(resolve, SLOW_MS));
   if (!isConnected())
     throw new AxiosError('Offline', AxiosError.ERR_NETWORK, config);
-  if (isFailing)
-    throw new AxiosError(
-      'Failing',
-      AxiosError.ERR_BAD_RESPONSE,
-      config,
-      null,
-      FAILURE,
-    );
+  if (isFailing) throw failureOf(config);
   return axios.getAdapter('xhr')(config);
 }

@@ -1,0 +1,23 @@
+/* global SERVER_URL -- written in by babel.config.cjs */
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Linking } from 'react-native';
+import { camera } from './camera';
+import { network } from './network';
+import { share } from './share';
+import { speech } from './speech';
+
+/** What a phone can do. docs/phone.md describes each part, and how to add `billing`. */
+export const device = {
+  server: { url: SERVER_URL },
+  storage: createAsyncStorage('nameplate'),
+  network,
+  camera,
+  speech,
+  share,
+  clipboard: { copy: async text => Clipboard.setString(text) },
+  links: {
+    call: phone => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`),
+    openSettings: () => Linking.openSettings(),
+  },
+};
