@@ -1,6 +1,8 @@
 import { isManager } from '@nameplate/common/roles';
 import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { Banner } from '../../components/Banner';
 import { ListRow, RowCard } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -59,7 +61,11 @@ export function Trace({ query, onCorrected }) {
             <Relatives title="Inside it" units={unit.parts} />
           )}
           <SectionTitle>History</SectionTitle>
-          <Timeline events={unit.events} />
+          {unit.isPartial ? (
+            <Banner icon={CloudOff}>Its history needs a connection.</Banner>
+          ) : (
+            <Timeline events={unit.events} />
+          )}
           {manages(unit) && (
             <SerialCorrection
               key={unit.serial}
