@@ -1,0 +1,34 @@
+import { createContext, useContext } from 'react';
+import { createStore, useStore } from 'zustand';
+import { stampCounts } from './lines';
+
+/**
+ * The document being edited, and the server's `refusal` of it until it changes.
+ * `edit(operation, ...args)` applies one of this folder's pure operations.
+ */
+export const createEditor = ({ draft, refusal = null }) =>
+  createStore((set, get) => ({
+    draft,
+    refusal,
+    edit(operation, ...args) {
+      const before = get().draft;
+      const after = operation(before, ...args);
+      if (after === before) return;
+      const now = new Date().toISOString();
+      set({ draft: stampCounts(after, before, now), refusal: null });
+    },
+    refuse: error => set({ refusal: error }),
+  }));
+
+/** Each open editor has a store of its own: a sale can be rung up in the middle of a count. */
+export const EditorContext = createContext(null);
+
+export const useEditorStore = () => useContext(EditorContext);
+
+export const useEditor = selector => useStore(useEditorStore(), selector);
+
+/** The server's reason, if it is that field that it refused. */
+export const useFieldError = field =>
+  useEditor(({ refusal }) =>
+    refusal?.field === field ? refusal.message : undefined,
+  );
