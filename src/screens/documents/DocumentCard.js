@@ -5,29 +5,39 @@ import { Card } from '../../components/Card';
 import { Fact, Facts } from '../../components/Facts';
 import { Pill } from '../../components/Pill';
 import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
 import { useSession } from '../../store/session';
 import { useFormat } from '../../utils/useFormat';
-import { NOBODY, labelOf, progressOf, statusOf } from './standing';
+import { NOBODY, progressOf, statusOf, titleOf } from './standing';
 
 /** A draft opens in the editor. */
 export const openDocument = (navigation, { id, number }) =>
   navigation.push(number ? 'Document' : 'DocumentEditor', { id });
 
-/** An item of `GET /documents`, which it opens. Children go under its facts. */
-export function DocumentCard({ document, children }) {
+export function ProgressFact({ document }) {
+  const progress = progressOf(document, useFormat());
+  if (!progress) return null;
+  return (
+    <Fact label={progress.label}>
+      <ProgressBar fraction={progress.fraction} />
+    </Fact>
+  );
+}
+
+/** An item of `GET /documents`, which it opens. A draft on this phone may carry a `refusal`. */
+export function DocumentCard({ document }) {
   const navigation = useNavigation();
   const format = useFormat();
   const hasStores = useSession(session => session.stores.length > 1);
   const { party, walkIn } = DOCUMENT_TYPES[document.type];
   const { storeName, toStoreName } = document;
-  const progress = progressOf(document, format);
   const namesStores = hasStores || (toStoreName && toStoreName !== storeName);
   const place = (store, warehouse) =>
     namesStores && warehouse ? `${store} · ${warehouse}` : warehouse;
 
   return (
     <Card
-      title={document.number ?? `${labelOf(document)}, not yet numbered`}
+      title={titleOf(document)}
       aside={<Pill {...statusOf(document, format.today())} />}
       onPress={() => openDocument(navigation, document)}
     >
@@ -52,13 +62,9 @@ export function DocumentCard({ document, children }) {
           value={place(storeName, document.warehouseName)}
         />
         <Fact label="To" value={place(toStoreName, document.toWarehouseName)} />
-        {progress && (
-          <Fact label={progress.label}>
-            <ProgressBar fraction={progress.fraction} />
-          </Fact>
-        )}
+        <ProgressFact document={document} />
       </Facts>
-      {children}
+      {document.refusal && <Text tone="bad">{document.refusal.message}</Text>}
     </Card>
   );
 }

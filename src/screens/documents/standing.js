@@ -1,8 +1,10 @@
 // How a document, or a draft on this phone, is put in a few words.
 import { DOCUMENT_TYPES } from '@nameplate/common/documentTypes';
+import { totalOf } from '@nameplate/common/lists';
 import { abs, isNegative, isPositive } from '@nameplate/common/money';
+import { countOf } from '@nameplate/common/text';
 
-const STATUSES = {
+export const STATUSES = {
   editing: { label: 'On this phone', tone: 'quiet' },
   queued: { label: 'Queued', tone: 'waiting' },
   refused: { label: 'Refused', tone: 'bad' },
@@ -27,6 +29,30 @@ export const labelOf = ({ type, isOpening }) =>
 /** The label, for the middle of a sentence. */
 export const nounOf = document => labelOf(document).toLowerCase();
 
+export const titleOf = document =>
+  document.number ?? `${labelOf(document)}, not yet numbered`;
+
+/** "2 lines, 5 units" */
+export const sizeOf = ({ lines }) =>
+  `${countOf(lines.length, 'line')}, ${countOf(totalOf(lines, 'qty'), 'unit')}`;
+
+export const isRefunded = ({ type }) =>
+  type === 'sale_return' || type === 'purchase_return';
+
+/** What to call the part of its total that has not changed hands. */
+export function dueLabelOf(document) {
+  if (isRefunded(document)) return 'Kept as credit';
+  return DOCUMENT_TYPES[document.type].staysOpen
+    ? 'Due on delivery'
+    : 'Still due';
+}
+
+export const dueDateLabelOf = ({ type }) =>
+  type === 'loan_out' ? 'Due back' : 'Deliver by';
+
+export const hasChannel = ({ type }) =>
+  ['sales_preorder', 'pending_outbound', 'sale'].includes(type);
+
 /** The props of its Pill. */
 export function statusOf({ status, isOpen, dueDate }, today) {
   if (!isOpen) return STATUSES[status];
@@ -36,7 +62,7 @@ export function statusOf({ status, isOpen, dueDate }, today) {
 function paymentProgress({ type, total, due }, format) {
   const fraction = 1 - abs(due) / total;
   if (isPositive(due)) return { label: `${format.money(due)} due`, fraction };
-  const isReturn = DOCUMENT_TYPES[type].paidLabel === 'Refunded';
+  const isReturn = isRefunded({ type });
   if (isNegative(due)) {
     const label = `${format.money(abs(due))} in credit`;
     return { label, fraction: isReturn ? fraction : 1 };

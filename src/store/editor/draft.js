@@ -29,6 +29,7 @@ export function reopen(document, sources) {
       ...heading,
       ...pick(document, ['id', 'partyName']),
       sources,
+      isOnServer: true,
       refundsCredit: isPositive(document.refund),
       isPaidInFull:
         isPositive(document.paid) && document.paid === document.total,
@@ -86,7 +87,15 @@ export function following(draft, source) {
 
 /** The same goods on the same terms. Serials, counts and payments belong to the original. */
 export function copying(draft, original) {
-  const terms = ['partyId', 'partyName', 'toWarehouseId', 'discount', 'channel', 'isOpening', 'note'];
+  const terms = [
+    'partyId',
+    'partyName',
+    'toWarehouseId',
+    'discount',
+    'channel',
+    'isOpening',
+    'note',
+  ];
   const lines = original.lines.map(line =>
     newLine(line.product, {
       ...pick(line, ['unitPrice', 'discount']),

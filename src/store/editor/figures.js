@@ -27,13 +27,14 @@ function isPaidInFull(draft) {
   return draft.isPaidInFull ?? usually;
 }
 
-/** The deposit behind an order or sale, and any other credit that it is told to use. */
-function creditOf({ type, sources: [source], useCredit }, freeCredit) {
-  if (type !== 'sale' && type !== 'pending_outbound') return ZERO;
-  const deposit = source?.deposit ?? ZERO;
-  if (!useCredit) return deposit;
-  // A return's credit is already part of what is free.
-  return (source?.type === 'sale_return' ? max : add)(deposit, freeCredit);
+/** What pays for a sale before money does, and the `otherCredit` that it could be told to use. */
+function creditsOf({ type, sources: [source], useCredit }, freeCredit) {
+  const takesDeposit = type === 'sale' || type === 'pending_outbound';
+  const deposit = takesDeposit && source ? source.deposit : ZERO;
+  // A return's credit is also part of what is free.
+  const counted = source?.type === 'sale_return' ? deposit : ZERO;
+  const otherCredit = max(subtract(freeCredit, counted), ZERO);
+  return { credit: add(deposit, useCredit ? otherCredit : ZERO), otherCredit };
 }
 
 function pricesOf(draft, preview) {
@@ -54,13 +55,15 @@ export function figuresOf(draft, { freeCredit = ZERO, preview } = {}) {
   const { staysOpen, paidLabel } = DOCUMENT_TYPES[draft.type];
   const { lines, subtotal, total } = pricesOf(draft, preview);
   const price = max(subtract(total, draft.subsidyAmount), ZERO);
-  const credit = creditOf(draft, freeCredit);
+  const { credit, otherCredit } = creditsOf(draft, freeCredit);
   const payable =
     preview && !staysOpen
       ? preview.payable
       : subtract(price, min(credit, price));
   const spareCredit = max(subtract(credit, price), ZERO);
-  const paid = isPaidInFull(draft) ? payable : draft.paid;
+  // `paid` counts only once it was typed: a kept draft also holds what "in full" came to.
+  const typed = draft.isPaidInFull === false ? draft.paid : ZERO;
+  const paid = isPaidInFull(draft) ? payable : typed;
   const eligibleLines = lines.filter(line => line.product.subsidyEligible);
 
   return {
@@ -73,7 +76,7 @@ export function figuresOf(draft, { freeCredit = ZERO, preview } = {}) {
     paid,
     isPaidInFull: isPaidInFull(draft),
     due: paidLabel ? subtract(payable, paid) : ZERO,
-    freeCredit,
+    otherCredit,
     spareCredit,
     refund: draft.refundsCredit ? spareCredit : ZERO,
     partyName: draft.partyName ?? preview?.partyName ?? null,

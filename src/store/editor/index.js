@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { createStore, useStore } from 'zustand';
+import { withFields } from './draft';
 import { stampCounts } from './lines';
 
 /**
@@ -32,3 +33,15 @@ export const useFieldError = field =>
   useEditor(({ refusal }) =>
     refusal?.field === field ? refusal.message : undefined,
   );
+
+export const useEdit = () => useEditor(editor => editor.edit);
+
+/** Binds a control to a field of the draft. */
+export function useDraftField(field) {
+  const edit = useEdit();
+  return {
+    value: useEditor(({ draft }) => draft[field]),
+    error: useFieldError(field),
+    onChange: value => edit(withFields, { [field]: value }),
+  };
+}

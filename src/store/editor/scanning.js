@@ -55,7 +55,7 @@ const OBSTACLES = {
 };
 
 /** An empty draft goes to where its first unit is. A store that the user chose stays the seller. */
-function besideUnit(draft, unit, { warehouses, storeId }) {
+export function besideUnit(draft, unit, { warehouses, storeId }) {
   const { serials, anyWarehouse } = DOCUMENT_TYPES[draft.type];
   const warehouse = warehouses.find(({ id }) => id === unit.warehouseId);
   if (serials !== 'stock' || !warehouse || draft.lines.length > 0) return draft;
@@ -129,7 +129,8 @@ function scanUnknown(draft, code) {
 
   const line = lineOf(draft, draft.currentKey);
   const field = line && fieldForNewSerial(draft, line);
-  if (!field) return refused(`${serial} is new. Scan or add its product first.`);
+  if (!field)
+    return refused(`${serial} is new. Scan or add its product first.`);
   return taken(
     addSerials(draft, { key: line.key, field }, [serial]),
     `${line.product.name} · ${serial}`,

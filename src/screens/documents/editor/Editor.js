@@ -1,0 +1,52 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { Screen } from '../../../components/Screen';
+import { useIsOnline } from '../../../store/connection';
+import { useEditor } from '../../../store/editor';
+import { isCount } from '../../../store/editor/lines';
+import { useToggle } from '../../../utils/useToggle';
+import { labelOf, nounOf } from '../standing';
+import { DiscardDialog } from './DiscardDialog';
+import { DraftForm } from './DraftForm';
+import { PostingSteps } from './PostingSteps';
+import { useFigures } from './useFigures';
+import { useKeeping } from './useKeeping';
+import { usePosting } from './usePosting';
+
+export function Editor({ isNew }) {
+  const draft = useEditor(editor => editor.draft);
+  const isOnline = useIsOnline();
+  const figures = useFigures(draft);
+  const keeping = useKeeping(draft, figures);
+  const posting = usePosting(draft, figures);
+  const discarding = useToggle();
+  const postLabel = isCount(draft) ? 'Review' : 'Post';
+
+  return (
+    <Screen
+      title={isNew ? `New ${nounOf(draft)}` : `${labelOf(draft)} draft`}
+      action={
+        (!isNew || draft.lines.length > 0) && {
+          icon: Trash,
+          label: 'Delete draft',
+          onPress: discarding.open,
+        }
+      }
+      secondary={{
+        label: isOnline ? 'Save draft' : 'Keep as draft',
+        small: !isOnline,
+        isBusy: keeping.isBusy,
+        onPress: isOnline ? keeping.saveToServer : keeping.keepOnPhone,
+      }}
+      primary={{
+        label: isOnline ? postLabel : 'Save and post when online',
+        small: !isOnline,
+        isBusy: posting.isPreparing,
+        onPress: posting.begin,
+      }}
+    >
+      <DraftForm draft={draft} figures={figures} />
+      <PostingSteps draft={draft} figures={figures} posting={posting} />
+      <DiscardDialog toggle={discarding} draft={draft} />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { postOrQueue } from '../../../api/posting';
+import { useSave } from '../../../api/useSave';
+import { useIsOnline } from '../../../store/connection';
+import { useEditorStore } from '../../../store/editor';
+import { needsParty, settled } from '../../../store/editor/figures';
+import { isCount } from '../../../store/editor/lines';
+import { showError } from '../../../utils/toast';
+import { previewOf } from './useFigures';
+
+/**
+ * Leads from the main button to a posted or queued document, through those steps
+ * that apply: 'party' if one is missing, a count's 'review', and 'confirm'.
+ */
+export function usePosting(draft, figures) {
+  const store = useEditorStore();
+  const isOnline = useIsOnline();
+  const [step, setStep] = useState(null);
+
+  function stop(refusal) {
+    setStep(null);
+    store.getState().refuse(refusal);
+  }
+
+  const review = useSave(() => previewOf(draft), {
+    onSuccess: () => setStep('review'),
+    onError: stop,
+  });
+  // From the store, which already has a party that was picked a moment ago.
+  const post = useSave(
+    () => postOrQueue(settled(store.getState().draft, figures)),
+    { onSuccess: () => setStep('confirm'), onError: stop },
+  );
+
+  function proceed() {
+    if (!isOnline) post.mutate();
+    else if (isCount(draft)) review.mutate();
+    else setStep('confirm');
+  }
+
+  function begin() {
+    if (draft.lines.length === 0) showError('Add at least one line.');
+    else if (needsParty(draft, figures)) setStep('party');
+    else proceed();
+  }
+
+  const isPreparing = review.isPending || (post.isPending && !step);
+  return { step, setStep, begin, proceed, review, post, isPreparing };
+}

@@ -1,0 +1,4 @@
+import { usePdf } from '../../api/pdf';
+
+export const useDocumentPdf = ({ id, number }) =>
+  usePdf(`/documents/${id}/pdf`, number);
