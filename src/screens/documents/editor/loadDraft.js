@@ -10,7 +10,7 @@ import {
   reopen,
   withParty,
 } from '../../../store/editor/draft';
-import { addProduct, withLines } from '../../../store/editor/lines';
+import { addProduct, changeLine, withLines } from '../../../store/editor/lines';
 import { besideUnit } from '../../../store/editor/scanning';
 import { addSerials } from '../../../store/editor/serials';
 import { useSession } from '../../../store/session';
@@ -26,13 +26,10 @@ export const withProducts = lines =>
   );
 
 export const addLines = (draft, lines) =>
-  lines.reduce((before, { product, qty, serials = [] }) => {
+  lines.reduce((before, { product, qty, serials = [], faulty = false }) => {
     const after = addProduct(before, product, qty);
-    return addSerials(
-      after,
-      { key: after.currentKey, field: 'serials' },
-      serials,
-    );
+    const slot = { key: after.currentKey, field: 'serials' };
+    return changeLine(addSerials(after, slot, serials), slot.key, { faulty });
   }, draft);
 
 /** Where the `earlier` document was, except that a return is made where the user now is. */
@@ -48,7 +45,7 @@ function placeOf(start, earlier) {
   const usable = start.type === 'sale_return' ? own : warehouses;
   const { id } =
     usable.find(other => other.id === earlier?.warehouseId) ?? own[0];
-  return { storeId, warehouseId: id };
+  return { storeId, warehouseId: start.warehouseId ?? id };
 }
 
 async function withGivenLines(draft, lines) {

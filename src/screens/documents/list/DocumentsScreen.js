@@ -16,18 +16,20 @@ import { labelOf } from '../standing';
 import { ActiveFilters } from './ActiveFilters';
 import { DocumentsTab } from './DocumentsTab';
 import { FilterSheet } from './FilterSheet';
-import { tabsFor } from './tabs';
+import { allTab, tabsFor } from './tabs';
 
 export function DocumentsScreen({ navigation, route }) {
-  const { type: firstType = 'sale', ...firstFilters } = route.params;
-  const tabs = tabsFor(useSession(session => session.user));
-  const [type, setType] = useState(firstType);
+  const { type: askedType, ...firstFilters } = route.params;
+  const user = useSession(session => session.user);
+  const showsAll = !askedType && (firstFilters.party || firstFilters.product);
+  const tabs = [...(showsAll ? [allTab(user)] : []), ...tabsFor(user)];
+  const [type, setType] = useState(askedType ?? (showsAll ? 'all' : 'sale'));
   const [filters, setFilters] = useState(firstFilters);
   const search = useSearch();
   const filtering = useToggle();
   const scanning = useToggle();
   const choosingType = useToggle();
-  const current = tabs.find(tab => tab.types.includes(type)) ?? tabs[0];
+  const current = tabs.findLast(tab => tab.types.includes(type)) ?? tabs[0];
   const filter = change => setFilters({ ...filters, ...change });
 
   function start(chosen) {
@@ -35,8 +37,8 @@ export function DocumentsScreen({ navigation, route }) {
     navigation.navigate('DocumentEditor', { start: { type: chosen } });
   }
 
-  const adding = ({ key, label, types }) => ({
-    label: `New ${label.toLowerCase()}`,
+  const adding = ({ key, noun, types }) => ({
+    label: `New ${noun}`,
     onPress: types.length > 1 ? choosingType.open : () => start(key),
   });
 

@@ -51,7 +51,7 @@ export function DocumentsTab({ tab, isShowing, filters }) {
       }
       empty={{
         icon: FilePlus,
-        title: `No ${tab.label.toLowerCase()} yet`,
+        title: `No ${tab.noun} yet`,
         message: `${tab.about} Tap + to make one.`,
       }}
     >

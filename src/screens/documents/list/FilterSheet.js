@@ -13,8 +13,9 @@ import { ProductPicker } from '../../../components/pickers/ProductPicker';
 import { useToggle } from '../../../utils/useToggle';
 import { STATUSES } from '../standing';
 
-function statusOptions({ key }) {
-  const waiting = DOCUMENT_TYPES[key].staysOpen ? ['open', 'overdue'] : [];
+function statusOptions({ types }) {
+  const staysOpen = types.some(type => DOCUMENT_TYPES[type].staysOpen);
+  const waiting = staysOpen ? ['open', 'overdue'] : [];
   const options = ['draft', ...waiting, 'posted', 'voided'].map(value => ({
     value,
     label: STATUSES[value].label,

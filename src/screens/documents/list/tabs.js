@@ -1,4 +1,5 @@
 import { DOCUMENT_TYPES, typesOpenTo } from '@nameplate/common/documentTypes';
+import { nounOf } from '../standing';
 
 const TABS = [
   {
@@ -19,6 +20,7 @@ const TABS = [
   },
   {
     label: 'Return',
+    noun: 'return',
     types: ['sale_return', 'purchase_return'],
     about:
       'A return takes goods back from a customer, or sends them back to a supplier.',
@@ -51,7 +53,17 @@ export function tabsFor(user) {
   return TABS.map(({ types, ...tab }) => ({
     key: types[0],
     label: DOCUMENT_TYPES[types[0]].label,
+    noun: nounOf({ type: types[0] }),
     types: types.filter(type => open.includes(type)),
     ...tab,
   })).filter(tab => tab.types.length > 0);
 }
+
+/** For someone who asks for everything about a party or a product. */
+export const allTab = user => ({
+  key: 'all',
+  label: 'All',
+  noun: 'document',
+  types: typesOpenTo(user),
+  about: 'Whatever moves stock is a document.',
+});
