@@ -63,6 +63,9 @@ export function DocumentCard({ document }) {
         />
         <Fact label="To" value={place(toStoreName, document.toWarehouseName)} />
         <ProgressFact document={document} />
+        {party && !document.number && (
+          <Fact label="Saved" value={format.dateTime(document.savedAt)} />
+        )}
       </Facts>
       {document.refusal && <Text tone="bad">{document.refusal.message}</Text>}
     </Card>

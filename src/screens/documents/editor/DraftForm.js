@@ -1,6 +1,5 @@
 import { DOCUMENT_TYPES, priceFieldOf } from '@nameplate/common/documentTypes';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { useEditor } from '../../../store/editor';
+import { useCallback, useState } from 'react';
 import { isCount } from '../../../store/editor/lines';
 import { useToggle } from '../../../utils/useToggle';
 import { LineList } from '../lines/LineList';
@@ -14,32 +13,7 @@ import { Notices } from './Notices';
 import { PaymentCard } from './PaymentCard';
 import { SerialSheet } from './SerialSheet';
 import { TotalsCard } from './TotalsCard';
-
-const FIELDS_BELOW = [
-  'discount',
-  'paid',
-  'accountId',
-  'refund',
-  'subsidyAmount',
-];
-
-/** Props for the list that bring whatever the server refused into view. */
-function useScrollToRefusal() {
-  const ref = useRef(null);
-  const refusal = useEditor(editor => editor.refusal);
-  useEffect(() => {
-    if (!refusal) return;
-    if (refusal.line)
-      ref.current.scrollToIndex({ index: refusal.line - 1, viewPosition: 0.4 });
-    else if (FIELDS_BELOW.includes(refusal.field)) ref.current.scrollToEnd();
-    else ref.current.scrollToOffset({ offset: 0 });
-  }, [refusal]);
-  return {
-    ref,
-    onScrollToIndexFailed: ({ index, averageItemLength }) =>
-      ref.current.scrollToOffset({ offset: index * averageItemLength }),
-  };
-}
+import { useScrollToRefusal } from './useScrollToRefusal';
 
 export function DraftForm({ draft, figures }) {
   const scanning = useToggle();
@@ -55,6 +29,7 @@ export function DraftForm({ draft, figures }) {
   );
   const line = figures.lines.find(({ key }) => key === slot.key);
   const { type, isOpening, warehouseId } = draft;
+  const hasLines = draft.lines.length > 0;
 
   return (
     <>
@@ -71,10 +46,10 @@ export function DraftForm({ draft, figures }) {
         tools={<LineTools draft={draft} onScan={scanning.open} />}
         below={
           <>
-            {priceFieldOf(draft) && (
+            {hasLines && priceFieldOf(draft) && (
               <TotalsCard draft={draft} figures={figures} />
             )}
-            {DOCUMENT_TYPES[type].paidLabel && (
+            {hasLines && DOCUMENT_TYPES[type].paidLabel && (
               <PaymentCard draft={draft} figures={figures} />
             )}
             <DetailsCard type={type} />

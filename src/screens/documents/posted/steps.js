@@ -57,8 +57,8 @@ function afterSaleSteps({ id, type, partyId, partyName, claim, lines }) {
     serial: serials.length === 1 ? serials[0] : undefined,
   };
   const subsidy = claim
-    ? { label: 'Subsidy', opens: ['Subsidy', { id: claim.id }] }
-    : { label: 'Claim subsidy', opens: ['SubsidyForm', { documentId: id }] };
+    ? ['Subsidy', { id: claim.id }]
+    : ['SubsidyForm', { documentId: id }];
   const hasSubsidy = claim || kept.some(line => line.product.subsidyEligible);
   return [
     kept.length > 0 && {
@@ -66,7 +66,7 @@ function afterSaleSteps({ id, type, partyId, partyName, claim, lines }) {
       icon: Wrench,
       opens: ['JobForm', job],
     },
-    hasSubsidy && { ...subsidy, icon: BadgePercent },
+    hasSubsidy && { label: 'Subsidy', icon: BadgePercent, opens: subsidy },
   ];
 }
 
@@ -87,7 +87,7 @@ export function stepsOf(document, user) {
     return [{ label: 'Edit', icon: Pencil, opens: ['DocumentEditor', { id }] }];
 
   const copy = {
-    label: 'Copy to a new draft',
+    label: 'Copy',
     icon: Copy,
     opens: ['DocumentEditor', { start: { type, copyOf: id } }],
   };
