@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import formbody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
@@ -12,6 +13,7 @@ import { PUBLIC, admit } from './http/access.js';
 import { addRoute } from './http/addRoute.js';
 import { answerError } from './http/errors.js';
 import { notFound } from './http/refusals.js';
+import { serveLiveUpdates } from './live/sockets.js';
 import { publicPages } from './public/routes.js';
 import { apiRoutes } from './routes.js';
 import { createVault } from './vault.js';
@@ -54,7 +56,9 @@ export async function buildServer({
   app.decorateRequest('session', null);
 
   await app.register(helmet);
+  await app.register(compress, { global: false });
   await app.register(swagger, { openapi, transform: jsonSchemaTransform });
+  await serveLiveUpdates(app, services);
   app.addHook('onRequest', request => admit(request, services));
 
   await app.register(

@@ -1,3 +1,4 @@
+import { unique } from '@nameplate/common/lists';
 import { sql } from '../db/sql.js';
 
 export const CHANNEL = 'changes';
@@ -8,11 +9,9 @@ export const CHANNEL = 'changes';
  * NOTIFY inside the write's own transaction would make all commits take turns.
  */
 export function publish({ db, log }, changes) {
-  for (const payload of new Set(
-    changes.map(change => JSON.stringify(change)),
-  )) {
-    db.run(sql`select pg_notify(${CHANNEL}, ${payload})`).catch(error =>
-      log.warn({ code: error.code }, 'live update not sent'),
-    );
-  }
+  if (changes.length === 0) return;
+  const payloads = unique(changes.map(change => JSON.stringify(change)));
+  db.run(
+    sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`,
+  ).catch(error => log.warn({ code: error.code }, 'live update not sent'));
 }

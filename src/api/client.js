@@ -1,8 +1,10 @@
 import axios from 'axios';
 import { v4 as uuid } from 'uuid';
-import { useConnection } from '../store/connection';
+import { isOnline, useConnection } from '../store/connection';
 import { useDevice } from '../store/device';
+import { isCopyCursor } from '../store/replica/paging';
 import { endSession, useSession } from '../store/session';
+import { keeping, readKept } from './kept';
 
 const TIMEOUT_MS = 15_000;
 const UNREACHABLE = {
@@ -41,9 +43,8 @@ client.interceptors.response.use(
   },
   ({ response, config }) => {
     // An answer without our code is a proxy's or a Wi-Fi portal's.
-    const isOnline = Boolean(response?.data?.code);
-    useConnection.setState({ isOnline });
-    if (!isOnline) throw new ApiError(UNREACHABLE);
+    useConnection.setState({ isOnline: Boolean(response?.data?.code) });
+    if (!isOnline()) throw new ApiError(UNREACHABLE);
     if (
       response.status === 401 &&
       config.headers.Authorization === currentAuthorization()
@@ -73,8 +74,21 @@ const write = method => async (url, data) => {
   }
 };
 
+/** Asks the server, or what the phone has kept once the server is known to be out of reach. */
+async function get(url, params) {
+  try {
+    if (isOnline() && !isCopyCursor(params?.cursor))
+      return await keeping(url, params, client.get(url, { params }));
+  } catch (error) {
+    if (!isUnreachable(error)) throw error;
+  }
+  const kept = await readKept(url, params);
+  if (!kept) throw new ApiError(UNREACHABLE);
+  return kept;
+}
+
 export const api = {
-  get: (url, params) => client.get(url, { params }),
+  get,
   post: write('post'),
   put: write('put'),
   patch: write('patch'),

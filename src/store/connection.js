@@ -5,3 +5,5 @@ export const useConnection = create(() => ({ isOnline: true }));
 
 export const useIsOnline = () =>
   useConnection(connection => connection.isOnline);
+
+export const isOnline = () => useConnection.getState().isOnline;

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
+import { dropCache, openCache, ownerOf } from './cache';
 import { useDevice } from './device';
+import { restoreDrafts } from './drafts';
 
 const STORAGE_KEY = 'session';
 
@@ -11,11 +13,21 @@ export const useSession = create(() => ({ isRestored: false, token: null }));
 
 export async function restoreSession() {
   const stored = await useDevice.getState().storage.getItem(STORAGE_KEY);
-  useSession.setState({ token: null, ...JSON.parse(stored), isRestored: true });
+  const session = JSON.parse(stored);
+  if (session) {
+    await restoreDrafts(session.user.id);
+    openCache(session.user);
+  }
+  useSession.setState({ token: null, ...session, isRestored: true });
 }
 
 export function updateSession(change) {
-  const session = { ...useSession.getState(), ...change };
+  const before = useSession.getState();
+  const session = { ...before, ...change };
+  if (!session.token) return undefined;
+  if (!before.token || ownerOf(before.user) !== ownerOf(session.user))
+    openCache(session.user);
+
   const storeIds = session.stores.map(store => store.id);
   if (!storeIds.includes(session.storeId))
     session.storeId = storeIds.length === 1 ? storeIds[0] : null;
@@ -25,11 +37,16 @@ export function updateSession(change) {
     .storage.setItem(STORAGE_KEY, JSON.stringify(session));
 }
 
-export const beginSession = answer =>
-  updateSession({ ...answer, storeId: null });
+export async function beginSession(answer) {
+  await restoreDrafts(answer.user.id);
+  return updateSession({ ...answer, storeId: null });
+}
 
 // The rest stays in memory for the screens that are still sliding away.
 export function endSession() {
   useSession.setState({ token: null });
-  return useDevice.getState().storage.removeItem(STORAGE_KEY);
+  return Promise.all([
+    useDevice.getState().storage.removeItem(STORAGE_KEY),
+    dropCache(),
+  ]);
 }

@@ -6,25 +6,31 @@ const inTurn = takingTurns();
 
 const withStorage = work => inTurn(() => work(useDevice.getState().storage));
 
+const readKey = key =>
+  withStorage(storage => storage.getItem(key)).then(JSON.parse);
+
 /** The values that the phone keeps under one name, such as a user's drafts. */
 export function shelf(...name) {
   const prefix = `${name.join('/')}/`;
   const keysIn = async storage =>
     (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
 
-  return {
-    read: key =>
-      withStorage(storage => storage.getItem(prefix + key)).then(JSON.parse),
+  /** One at a time, so that a large shelf holds up neither the screen nor a save. */
+  async function readEach(take) {
+    for (const key of await withStorage(keysIn))
+      take(key.slice(prefix.length), await readKey(key));
+  }
 
-    readAll: () =>
-      withStorage(async storage => {
-        const values = {};
-        for (const key of await keysIn(storage))
-          values[key.slice(prefix.length)] = JSON.parse(
-            await storage.getItem(key),
-          );
-        return values;
-      }),
+  return {
+    read: key => readKey(prefix + key),
+
+    readEach,
+
+    async readAll() {
+      const values = {};
+      await readEach((key, value) => (values[key] = value));
+      return values;
+    },
 
     /** Stores all of the values or none. */
     write(values) {

@@ -1,1 +1,3 @@
-export const offlineScreens = {};
+import { OutboxScreen } from './OutboxScreen';
+
+export const offlineScreens = { Outbox: OutboxScreen };
