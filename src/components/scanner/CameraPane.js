@@ -11,7 +11,7 @@ import { useCameraPermission } from './useCameraPermission';
 
 const Corners = () => (
   <View aria-hidden style={[StyleSheet.absoluteFill, styles.corners]}>
-    <Svg width="76%" height="76%" viewBox="0 0 260 180">
+    <Svg width="76%" height="56%" viewBox="0 0 260 180">
       <Path
         d="M2 40V18Q2 2 18 2H40M220 2H242Q258 2 258 18V40M258 140V162Q258 178 242 178H220M40 178H18Q2 178 2 162V140"
         fill="none"

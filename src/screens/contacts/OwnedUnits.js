@@ -13,13 +13,13 @@ import { FirstFew } from './FirstFew';
 const NO_UNITS = 'No serial units yet';
 
 function ProductAndWarranty({ unit }) {
-  const { value, tone } = warrantyOf(unit, useFormat());
-  if (!unit.warrantyUntil) return unit.productName;
+  const { sentence, tone } = warrantyOf(unit, useFormat());
+  if (!sentence) return unit.productName;
   return (
     <>
       {`${unit.productName}\n`}
       <Text variant="caption" tone={tone}>
-        Warranty: {value}
+        {sentence}
       </Text>
     </>
   );

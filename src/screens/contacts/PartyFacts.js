@@ -10,6 +10,7 @@ import { Fact, Facts } from '../../components/Facts';
 import { Row } from '../../components/Layout';
 import { useDevice } from '../../store/device';
 import { useSession } from '../../store/session';
+import { showError } from '../../utils/toast';
 import { useFormat } from '../../utils/useFormat';
 import { BalanceFact } from './BalanceFact';
 
@@ -17,8 +18,9 @@ function Shortcuts({ party: { id, type, phone } }) {
   const { navigate } = useNavigation();
   const links = useDevice(device => device.links);
   const user = useSession(session => session.user);
+  const call = () => links.call(phone).catch(error => showError(error.message));
   const shortcuts = [
-    phone && { icon: Phone, label: 'Call', onPress: () => links.call(phone) },
+    phone && { icon: Phone, label: 'Call', onPress: call },
     type === 'customer' && {
       icon: Sparkles,
       label: 'AI insight',

@@ -1,7 +1,9 @@
 import { isManager } from '@nameplate/common/roles';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRecord } from '../../api/queries';
 import { queryClient } from '../../api/queryClient';
+import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
@@ -40,7 +42,7 @@ function frameFor(party, user, navigate) {
   };
 }
 
-function Dealings({ party: { id, name, type }, navigate }) {
+function Dealings({ party: { id, name, type }, canManage, navigate }) {
   const party = { id, name };
   return (
     <>
@@ -62,6 +64,16 @@ function Dealings({ party: { id, name, type }, navigate }) {
         }
       </FirstFew>
       {type === 'customer' && <CustomerJobs customer={party} />}
+      {canManage && (
+        <Button
+          kind="link"
+          icon={BookOpen}
+          label="Enter an opening balance"
+          onPress={() =>
+            navigate('OpeningBalanceForm', { party: { ...party, type } })
+          }
+        />
+      )}
     </>
   );
 }
@@ -78,7 +90,11 @@ export function PartyScreen({ route, navigation: { navigate } }) {
         {party => (
           <Page onRefresh={() => queryClient.invalidateQueries()}>
             <PartyFacts party={party} />
-            <Dealings party={party} navigate={navigate} />
+            <Dealings
+              party={party}
+              canManage={isManager(user)}
+              navigate={navigate}
+            />
           </Page>
         )}
       </Loaded>

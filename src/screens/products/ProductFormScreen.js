@@ -2,7 +2,7 @@ import {
   PRODUCT_DEFAULTS,
   newProduct,
 } from '@nameplate/common/schemas/products';
-import { api } from '../../api/client';
+import { saveRecord } from '../../api/records';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { FitsFields, RecipeFields } from './linkFields';
@@ -19,13 +19,11 @@ const BLANK = {
 export function ProductFormScreen({ route }) {
   const { product } = route.params;
   const form = useSchemaForm(newProduct, product ?? BLANK);
-
-  function save(values) {
-    const body = { ...values, fits: values.isAccessory ? values.fits : [] };
-    return product
-      ? api.patch(`/products/${product.id}`, body)
-      : api.post('/products', body);
-  }
+  const save = values =>
+    saveRecord('/products', product, {
+      ...values,
+      fits: values.isAccessory ? values.fits : [],
+    });
 
   return (
     <FormScreen

@@ -16,9 +16,9 @@ import { StockPill } from '../stock/StockPill';
 
 const FILTERS = [
   { label: 'Active', value: null },
+  { label: 'Disabled only', value: { status: 'disabled' } },
   { label: 'Accessories', value: { accessories: true } },
   { label: 'Bundles', value: { bundles: true } },
-  { label: 'Disabled only', value: { status: 'disabled' } },
 ];
 
 export function ProductsScreen({ navigation: { navigate } }) {

@@ -1,5 +1,6 @@
 import { resolveCode } from '../../api/codes';
 import { ScannerView } from '../../components/scanner/ScannerView';
+import { useConnection } from '../../store/connection';
 
 function placeOf({ unit, product, document }) {
   if (unit) return ['SerialTrace', { serial: unit.serial }];
@@ -7,16 +8,16 @@ function placeOf({ unit, product, document }) {
   return product && ['Product', { id: product.id }];
 }
 
+const unknown = code =>
+  useConnection.getState().isOnline
+    ? `Nothing here has the code ${code}.`
+    : `This phone does not know ${code}. Try again when online.`;
+
 /** Opens whatever is scanned, in its own place on the stack. */
 export function ScannerScreen({ navigation }) {
   async function open(code) {
     const place = placeOf(await resolveCode(code));
-    if (!place) {
-      return {
-        tone: 'bad',
-        message: `No unit, product or document has the code ${code}.`,
-      };
-    }
+    if (!place) return { tone: 'bad', message: unknown(code) };
     navigation.replace(...place);
     return { tone: 'good', message: code };
   }

@@ -1,5 +1,5 @@
 import { newStore } from '@nameplate/common/schemas/company';
-import { api } from '../../api/client';
+import { saveRecord } from '../../api/records';
 import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SwitchField, TextField } from '../../components/forms/fields';
@@ -10,16 +10,12 @@ const BLANK = { name: '', code: '', address: '', phone: '', isActive: true };
 export function StoreFormScreen({ route }) {
   const { store } = route.params;
   const form = useSchemaForm(newStore, store ?? BLANK);
-  const save = values =>
-    store
-      ? api.patch(`/stores/${store.id}`, values)
-      : api.post('/stores', values);
 
   return (
     <FormScreen
       title={store ? 'Edit store' : 'New store'}
       form={form}
-      save={save}
+      save={values => saveRecord('/stores', store, values)}
       done="Store saved"
     >
       <Card>

@@ -1,5 +1,5 @@
 import { newWarehouse } from '@nameplate/common/schemas/company';
-import { api } from '../../api/client';
+import { saveRecord } from '../../api/records';
 import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField, TextField } from '../../components/forms/fields';
@@ -11,16 +11,12 @@ export function WarehouseFormScreen({ route }) {
   const { warehouse } = route.params;
   const { stores, storeId } = useSession();
   const form = useSchemaForm(newWarehouse, warehouse ?? { name: '', storeId });
-  const save = values =>
-    warehouse
-      ? api.patch(`/warehouses/${warehouse.id}`, values)
-      : api.post('/warehouses', values);
 
   return (
     <FormScreen
       title={warehouse ? 'Rename warehouse' : 'New warehouse'}
       form={form}
-      save={save}
+      save={values => saveRecord('/warehouses', warehouse, values)}
       done="Warehouse saved"
     >
       <Card>

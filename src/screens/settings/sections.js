@@ -59,7 +59,7 @@ const SECTIONS = {
       roles: STAFF,
       icon: CloudUpload,
       title: 'Outbox',
-      note: 'Drafts on this phone, and what waits to post',
+      note: 'Drafts, and what waits to post',
     },
     {
       screen: 'PasswordForm',

@@ -40,12 +40,12 @@ function Matches({ q, onTrace, onScan }) {
 
 /** Shows the trace of the `serial` in its params, and while there is none, what matches the typing. */
 export function SerialTraceScreen({ route, navigation }) {
-  const { serial } = route.params;
+  const { serial, partial } = route.params;
   const scanner = useToggle();
   const {
     q,
     box: { value: typed, onChangeText: setTyped },
-  } = useSearch(serial);
+  } = useSearch(serial ?? partial);
   const query = useRecord(
     '/serials/trace',
     { serial },

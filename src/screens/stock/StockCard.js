@@ -1,9 +1,7 @@
 import { portion, sumOf } from '@nameplate/common/money';
-import { seesCost } from '@nameplate/common/roles';
 import { Card } from '../../components/Card';
 import { Fact, Facts } from '../../components/Facts';
 import { Divider } from '../../components/Layout';
-import { useSession } from '../../store/session';
 import { useFormat } from '../../utils/useFormat';
 import { StockTable } from './StockTable';
 
@@ -24,13 +22,13 @@ function Worth({ product }) {
   );
 }
 
-/** Where a product is and, for those who see cost, what it is worth. */
+/** Where a product is and, for those who are sent cost, what it is worth. */
 export function StockCard({ product }) {
-  const user = useSession(session => session.user);
+  const isValued = product.stock.some(level => level.qty > 0 && level.value);
   return (
     <Card>
       <StockTable product={product} />
-      {seesCost(user) && product.qty > 0 && <Worth product={product} />}
+      {isValued && <Worth product={product} />}
     </Card>
   );
 }

@@ -4,9 +4,11 @@ import { useState } from 'react';
 import { useList } from '../../api/queries';
 import { Card } from '../../components/Card';
 import { ChoiceChips } from '../../components/Chips';
+import { Column } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
+import { SectionTitle } from '../../components/SectionTitle';
 import { useSession } from '../../store/session';
 import { useSearch } from '../../utils/useSearch';
 import { StockPill } from './StockPill';
@@ -20,6 +22,23 @@ const FILTERS = [
   { label: 'Disabled only', value: { status: 'disabled' } },
 ];
 const UNITS_ABOVE_PRODUCTS = 3;
+
+function FirstUnits({ units, q }) {
+  const { navigate } = useNavigation();
+  const all = {
+    label: 'All matches',
+    onPress: () => navigate('SerialTrace', { partial: q }),
+  };
+  return (
+    <Column gap="sm">
+      <SectionTitle action={units.length > UNITS_ABOVE_PRODUCTS && all}>
+        Serials
+      </SectionTitle>
+      <UnitRows units={units.slice(0, UNITS_ABOVE_PRODUCTS)} />
+      <SectionTitle>Products</SectionTitle>
+    </Column>
+  );
+}
 
 export function StockList({ startsLow }) {
   const { navigate, push } = useNavigation();
@@ -51,11 +70,7 @@ export function StockList({ startsLow }) {
         <PagedList
           query={products}
           isFiltered={Boolean(q || filter)}
-          header={
-            hasUnits ? (
-              <UnitRows units={units.data.slice(0, UNITS_ABOVE_PRODUCTS)} />
-            ) : null
-          }
+          header={hasUnits ? <FirstUnits units={units.data} q={q} /> : null}
           empty={{
             icon: PackageSearch,
             title: 'Nothing to look up yet',

@@ -26,6 +26,10 @@ export function warrantyOf({ warrantyUntil }, format) {
   if (!warrantyUntil) return { value: 'None' };
   const day = format.date(warrantyUntil);
   return warrantyUntil < format.today()
-    ? { value: `Ended ${day}`, tone: 'bad' }
-    : { value: `Until ${day}`, tone: 'good' };
+    ? { value: `Ended ${day}`, sentence: `Warranty ended ${day}`, tone: 'bad' }
+    : {
+        value: `Until ${day}`,
+        sentence: `Warranty until ${day}`,
+        tone: 'good',
+      };
 }
