@@ -1,0 +1,64 @@
+// The words of customer insight, for the server's sentences and the app's screens.
+import { formatMoney } from './currencies.js';
+import { capitalise, countOf } from './text.js';
+
+export const STANDINGS = {
+  best: 'Best',
+  regular: 'Regular',
+  new: 'New',
+  slipping_away: 'Slipping away',
+  quiet: 'Quiet',
+};
+
+export const CALL_REASONS = {
+  replacement: 'Replacement due',
+  repairs: 'Repaired often',
+  upgrade: 'Subsidy upgrade',
+  slipping_away: 'Slipping away',
+  together: 'Goes together',
+  warranty: 'Warranty ending',
+  refill: 'Refill due',
+  accessory: 'Accessory',
+  service: 'Service first',
+};
+
+/** What came of a call, and for how many days it takes the customer off the list. */
+export const OUTCOMES = {
+  interested: { label: 'Interested', restDays: 7, wasReached: true },
+  not_interested: { label: 'Not interested', restDays: 90, wasReached: true },
+  no_answer: { label: 'No answer', restDays: 2 },
+  snoozed: { label: 'Snoozed', restDays: 30 },
+  do_not_contact: { label: 'Do not contact', restDays: null },
+};
+
+export const DAYS_A_YEAR = 365.25;
+
+/** A length of time as people say it: "6 weeks", "14 months". */
+export function describeDays(days) {
+  if (days < 14) return countOf(Math.round(days), 'day');
+  if (days < 120) return countOf(Math.round(days / 7), 'week');
+  const months = Math.round((12 * days) / DAYS_A_YEAR);
+  return months < 24
+    ? countOf(months, 'month')
+    : countOf(Math.round(months / 6) / 2, 'year');
+}
+
+/** A segment's rules as a name: "Best customers, own Laundry, spent ¥5,000 or more". */
+export function describeSegment(rules, { currency, storeName }) {
+  const money = amount => formatMoney(amount, currency, { short: true });
+  const phrases = {
+    storeId: () => `at ${storeName}`,
+    category: category => `own ${category}`,
+    brand: brand => `own ${brand}`,
+    minSpend: least => `spent ${money(least)} or more`,
+    maxSpend: most => `spent up to ${money(most)}`,
+    boughtWithinMonths: months => `bought within ${countOf(months, 'month')}`,
+    silentForMonths: months => `nothing for ${countOf(months, 'month')}`,
+    firstYear: year => `first bought in ${year}`,
+  };
+  const limits = Object.entries(phrases)
+    .filter(([rule]) => rules[rule])
+    .map(([rule, phrase]) => phrase(rules[rule]));
+  const who = rules.standing ? [`${STANDINGS[rules.standing]} customers`] : [];
+  return capitalise([...who, ...limits].join(', ')) || 'All customers';
+}

@@ -1,0 +1,41 @@
+// A lead is a reason to call, found in a history alone: its `kind`, the `line`
+// behind it, and `wants`: the sorts of product that would answer it, best first.
+import { appliancesByKind } from '../histories.js';
+import { accessoryLeads, refillLeads, togetherLeads } from './additions.js';
+import { ageLeads, repairLeads, warrantyLeads } from './ageing.js';
+import { slippingLeads } from './slipping.js';
+
+const FINDERS = [
+  repairLeads,
+  ageLeads,
+  refillLeads,
+  accessoryLeads,
+  togetherLeads,
+  slippingLeads,
+  warrantyLeads,
+];
+
+// The share of such calls taken to end in a sale. These are assumptions, and only set the order.
+const TAKE_UP = {
+  repairs: 0.3,
+  replacement: 0.2,
+  upgrade: 0.1,
+  refill: 0.5,
+  accessory: 0.25,
+  together: 0.15,
+  slipping_away: 0.1,
+  warranty: 0.08,
+};
+
+export function findLeads(history, setting) {
+  const owned = appliancesByKind(history.lines);
+  const { lines, purchases, repairs } = history;
+  const customer = { lines, purchases, repairs, owned, ...setting };
+  return FINDERS.flatMap(find => find(customer));
+}
+
+/** The price times the chance of a sale within a month, because of the call or anyway. */
+export function callValue(kind, price, prediction) {
+  const noSaleAnyway = (1 - (prediction?.chanceOfBuying ?? 0)) ** (1 / 6);
+  return price * (1 - (1 - TAKE_UP[kind]) * noSaleAnyway);
+}

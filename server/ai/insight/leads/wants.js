@@ -1,0 +1,47 @@
+// A want describes a product to offer: one of some `productIds`, or one of a `kind`
+// and `category` priced from `low` to `high`. It is best near `price` and of `brand`.
+import { median } from 'd3-array';
+import { unitPriceOf } from '../histories.js';
+
+const PRICE_RANGE = { low: 0.6, high: 1.5 };
+const ACCESSORY_SHARE_OF_PRICE = 0.05;
+const MOST_NEW_KINDS = 2;
+
+const around = price => ({
+  price,
+  low: price * PRICE_RANGE.low,
+  high: price * PRICE_RANGE.high,
+});
+
+export const anotherLike = line => ({
+  kind: line.product.kind,
+  category: line.product.category,
+  brand: line.product.brand,
+  // A gift says nothing of what they would pay.
+  ...around(unitPriceOf(line) || line.product.price),
+});
+
+export const accessoryFor = ({ product }) => ({
+  productIds: product.accessoryIds,
+  price: product.price * ACCESSORY_SHARE_OF_PRICE,
+});
+
+/** Above 1 for someone who pays more than most for the same kinds of appliance. */
+const priceLevelOf = ({ owned, habits }) =>
+  median(
+    habits.kinds.filter(({ kind, price }) => owned.has(kind) && price > 0),
+    ({ kind, price }) => unitPriceOf(owned.get(kind).at(-1)) / price,
+  ) || 1;
+
+export const firstOfKind = (customer, { kind, category, price }) => ({
+  kind,
+  category,
+  brand: customer.lines.at(-1).product.brand,
+  ...around(price * priceLevelOf(customer)),
+});
+
+export const popularAndMissing = customer =>
+  customer.habits.kinds
+    .filter(({ kind }) => !customer.owned.has(kind))
+    .slice(0, MOST_NEW_KINDS)
+    .map(kind => firstOfKind(customer, kind));

@@ -1,0 +1,45 @@
+import { formatMoney } from '@nameplate/common/currencies';
+import { countOf } from '@nameplate/common/text';
+import { atomically } from '../../http/context.js';
+import { asAiCall } from '../allowance.js';
+import { saveReport } from '../saved.js';
+import { percent } from './accuracy.js';
+import { customerInsight } from './customer.js';
+import { insightContent } from './responses.js';
+import { segmentInsight } from './segments/insight.js';
+
+function summarise(insight, { currency }) {
+  const { purchases } = insight.purchaseFrequency;
+  if (purchases === 0) return 'No purchases yet.';
+  const [favourite] = insight.preferredCategories;
+  const nextStep = insight.campaign ?? insight.suggestions[0];
+  return [
+    insight.comparison &&
+      `${countOf(insight.comparison.segment.customers, 'customer')}, of whom ${percent(insight.repeatPurchaseRate)} bought again.`,
+    `${countOf(purchases, 'purchase')} for ${formatMoney(insight.spent, currency)}.`,
+    favourite && `${favourite.name} takes ${percent(favourite.share)}.`,
+    nextStep && `${nextStep.title}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** The work comes first, as it may wait for a refit. Only saving and counting need a transaction. */
+export async function reportInsight(context, { customerId, segment }) {
+  const insight = customerId
+    ? await customerInsight(context, customerId)
+    : await segmentInsight(context, segment);
+  const { id, createdAt } = await atomically(context, inner =>
+    asAiCall(inner, () =>
+      saveReport(inner, {
+        kind: 'insight',
+        prompt: insight.name,
+        output: summarise(insight, context.company),
+        content: insight,
+        schema: insightContent,
+        storeIds: insight.storeIds,
+      }),
+    ),
+  );
+  return { ...insight, id, createdAt };
+}
