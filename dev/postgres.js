@@ -25,11 +25,11 @@ export function databaseUrl(name) {
   return `postgresql:///${name}?${new URLSearchParams(settings)}`;
 }
 
-async function administer(work) {
+export async function administer(...query) {
   const client = new pg.Client(databaseUrl('postgres'));
   try {
     await client.connect();
-    return await work(client);
+    return await client.query(...query);
   } catch (error) {
     throw new SettingsError(
       `PostgreSQL cannot be used: ${error.message || error.code}.\n` +
@@ -40,26 +40,27 @@ async function administer(work) {
   }
 }
 
+export async function hasDatabase(name) {
+  const { rowCount } = await administer(
+    'select from pg_database where datname = $1',
+    [name],
+  );
+  return rowCount > 0;
+}
+
 /** Creates the database if it is missing, migrates it, and answers how to connect. */
-export async function prepareDatabase(name) {
-  await administer(async client => {
-    const { rowCount } = await client.query(
-      'select from pg_database where datname = $1',
-      [name],
-    );
-    if (rowCount > 0) return;
-    await client.query(
+export async function prepareDatabase(name, migrationOptions) {
+  if (!(await hasDatabase(name))) {
+    await administer(
       `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
     );
-  });
+  }
   const connection = { connectionString: databaseUrl(name) };
-  await migrate(connection);
+  await migrate(connection, migrationOptions);
   return connection;
 }
 
 export const dropDatabase = name =>
-  administer(client =>
-    client.query(
-      `drop database if exists ${pg.escapeIdentifier(name)} with (force)`,
-    ),
+  administer(
+    `drop database if exists ${pg.escapeIdentifier(name)} with (force)`,
   );

@@ -25,13 +25,15 @@ export function listParties({ db, user, storeIds }, query) {
   return page(db, select, query, { orderBy: { name: 'p.name', id: 'p.id' } });
 }
 
-export async function getParty({ db, user, storeIds }, id) {
-  const balances = jsonList(sql`
+export const balancesIn = storeIds =>
+  jsonList(sql`
     select b.store_id as "storeId", b.balance::text,
       (select coalesce(sum(amount), 0.00)::text from (${freeCredits(sql`p.id`, sql`b.store_id`)}) free) as credit
     from party_balances b where b.party_id = p.id and b.store_id = any(${storeIds})`);
+
+export async function getParty({ db, user, storeIds }, id) {
   const party = await db.row(sql`
-    select ${PARTY_FIELDS}, ${balances} as balances
+    select ${PARTY_FIELDS}, ${balancesIn(storeIds)} as balances
     from parties p where p.id = ${id} and ${partyVisibleTo(user)}`);
   return {
     ...found(party, 'contact'),

@@ -1,6 +1,7 @@
 import { MANAGERS } from '@nameplate/common/roles';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Files from 'lucide-react-native/icons/files';
 import House from 'lucide-react-native/icons/house';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -28,5 +29,6 @@ export const MENU_AREAS = [
   ...HOME_AREAS,
   { label: 'Stock lookup', screen: 'StockLookup', icon: PackageSearch },
   { label: 'Serial trace', screen: 'SerialTrace', icon: Route },
+  { label: 'Outbox', screen: 'Outbox', icon: CloudUpload },
   { label: 'Settings', screen: 'Settings', icon: Settings },
 ];

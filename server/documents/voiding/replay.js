@@ -1,17 +1,30 @@
+import { groupBy, totalOf } from '@nameplate/common/lists';
 import { ZERO, add, portion, subtract, sumOf } from '@nameplate/common/money';
-import { totalOf } from '@nameplate/common/lists';
+
+/** The documents whose goods came in and were voided away again within these movements. */
+function voidedArrivals(movements) {
+  const isUndone = own =>
+    totalOf(own, 'qty') === 0 &&
+    own.some(({ kind, qty }) => kind === 'void' && qty < 0);
+  return [...groupBy(movements, movement => movement.documentId)]
+    .filter(([, own]) => isUndone(own))
+    .map(([id]) => id);
+}
 
 /**
- * What a level would be worth now had `arrival` never happened. The later
- * movements are run again without it: goods leave at the average of that time,
- * and any that came back do so at the cost that they would have left with.
+ * What a level would be worth now had a document's goods never arrived. Its
+ * `recent` movements are run again without them: goods leave at the average of
+ * that time, and any that came back do so at the cost they would have left with.
  */
-export function valueWithout(level, arrival, later) {
-  let qty = level.qty - totalOf(later, 'qty') - arrival.qty;
-  let value = subtract(level.value, sumOf(later, 'value'), arrival.value);
+export function valueWithout(level, documentId, recent) {
+  const undone = new Set([documentId, ...voidedArrivals(recent)]);
+  let qty = level.qty - totalOf(recent, 'qty');
+  let value = subtract(level.value, sumOf(recent, 'value'));
   const departures = new Map();
 
-  for (const movement of later) {
+  for (const movement of recent.filter(
+    other => !undone.has(other.documentId),
+  )) {
     const after = qty + movement.qty;
     if (movement.qty < 0) {
       if (qty > 0) departures.set(movement.documentId, { qty, value });

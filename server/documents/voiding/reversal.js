@@ -32,10 +32,11 @@ function restoreUnits(effects, document, { units, formerStates, user }) {
   }
 }
 
-function restoreLevel(effects, moved, later, storeId) {
+function restoreLevel(effects, document, moved, { recent, storeId }) {
   const level = effects.stock.level(moved);
   const plain = subtract(level.value, moved.value);
-  const worth = moved.qty > 0 ? valueWithout(level, moved, later) : plain;
+  const worth =
+    moved.qty > 0 ? valueWithout(level, document.id, recent) : plain;
   const value = level.qty === moved.qty ? ZERO : max(worth, ZERO);
   effects.stock.move(moved, {
     qty: -moved.qty,
@@ -66,14 +67,12 @@ export function reversalEffects(document, state) {
   }
 
   const warehouses = indexBy(state.warehouses, 'id');
-  const laterByPlace = groupBy(state.laterMovements, placeKey);
+  const recentByPlace = groupBy(state.recentMovements, placeKey);
   for (const moved of state.moved) {
-    restoreLevel(
-      effects,
-      moved,
-      laterByPlace.get(placeKey(moved)) ?? [],
-      warehouses.get(moved.warehouseId).storeId,
-    );
+    restoreLevel(effects, document, moved, {
+      recent: recentByPlace.get(placeKey(moved)),
+      storeId: warehouses.get(moved.warehouseId).storeId,
+    });
     if (
       effects.stock.available(moved) < 0 ||
       effects.stock.level(moved).held < 0

@@ -8,6 +8,26 @@ import { announceDocument, writeEffects } from '../write.js';
 import { checkNothingDepends } from './obstacles.js';
 import { reversalEffects } from './reversal.js';
 
+/**
+ * For each level that the document added to, the movements from then on. They
+ * start earlier if an earlier arrival has been voided since, to take that in too.
+ */
+const readRecentMovements = (db, id) =>
+  db.rows(sql`
+    select m.product_id, m.warehouse_id, m.document_id, m.kind, m.qty, m.value,
+      case m.kind when 'void' then d.id else d.source_document_id end as left_with_id
+    from (
+      select product_id, warehouse_id, min(id) as id from stock_movements
+      where document_id = ${id} group by 1, 2 having sum(qty) > 0) own
+    cross join lateral (
+      select least(own.id, min(arrival.id)) as id from stock_movements undoing
+      join stock_movements arrival using (document_id, product_id, warehouse_id)
+      where product_id = own.product_id and warehouse_id = own.warehouse_id
+        and undoing.id > own.id and undoing.kind = 'void' and undoing.qty < 0) first
+    join stock_movements m using (product_id, warehouse_id)
+    left join documents d on d.id = m.document_id
+    where m.id >= first.id and m.qty <> 0 order by m.id`);
+
 /** What the document did, and how its stock and units stand now. */
 async function lockStoredEffects(context, { id, warehouseId, toWarehouseId }) {
   const { db } = context;
@@ -20,7 +40,7 @@ async function lockStoredEffects(context, { id, warehouseId, toWarehouseId }) {
     levels,
     units,
     formerStates,
-    laterMovements,
+    recentMovements,
     uses,
     reversedBooks,
     reserved,
@@ -37,15 +57,7 @@ async function lockStoredEffects(context, { id, warehouseId, toWarehouseId }) {
     db.rows(sql`
       select distinct on (unit_id) unit_id, before from serial_events
       where document_id = ${id} order by unit_id, id`),
-    db.rows(sql`
-      select product_id, warehouse_id, m.document_id, m.qty, m.value,
-        case m.kind when 'void' then d.id else d.source_document_id end as left_with_id
-      from (
-        select product_id, warehouse_id, max(id) as id from stock_movements
-        where document_id = ${id} group by 1, 2 having sum(qty) > 0) own
-      join stock_movements m using (product_id, warehouse_id)
-      left join documents d on d.id = m.document_id
-      where m.id > own.id and m.qty <> 0 order by m.id`),
+    readRecentMovements(db, id),
     db.rows(
       sql`select source_document_id, source_seq, qty, net, cost from line_uses where document_id = ${id}`,
     ),
@@ -62,7 +74,7 @@ async function lockStoredEffects(context, { id, warehouseId, toWarehouseId }) {
     levels,
     units,
     formerStates,
-    laterMovements,
+    recentMovements,
     uses,
     reversedBooks,
   };

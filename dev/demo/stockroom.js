@@ -1,0 +1,90 @@
+// Posting, and keeping the shelves full enough to post from.
+import { randomUUID } from 'node:crypto';
+import { groupBy } from '@nameplate/common/lists';
+import { SUPPLIERS } from './people.js';
+
+/** Posts at a store, by its salesperson unless `by` says otherwise. */
+export async function post(
+  day,
+  store,
+  type,
+  lines,
+  { by = store.seller, ...fields } = {},
+) {
+  const draft = {
+    type,
+    storeId: store.id,
+    warehouseId: store.warehouseId,
+    lines,
+    ...fields,
+  };
+  const document = await by.post(`/documents/${randomUUID()}/post`, draft);
+  day.posted.push(document);
+  return document;
+}
+
+export const newSerials = ({ date, random }, product, count) =>
+  Array.from(
+    { length: count },
+    () =>
+      `${product.model}-${date.slice(2, 4)}${date.slice(5, 7)}${random.between(100_000, 999_999)}`,
+  );
+
+/** Buys `{ product, qty }` items on credit, each from the supplier of its brand. */
+export async function buy(day, store, items) {
+  const supplierOf = ({ product }) =>
+    day.suppliers.find(({ name }) =>
+      SUPPLIERS[name]?.includes(product.brand),
+    ) ?? day.suppliers[0];
+  for (const [supplier, ofSupplier] of groupBy(items, supplierOf)) {
+    const lines = ofSupplier.map(({ product, qty }) => ({
+      productId: product.id,
+      qty,
+      unitPrice: Math.round((product.cost * day.random.between(97, 103)) / 100),
+      serials: newSerials(day, product, product.serialTracked ? qty : 0),
+    }));
+    await post(day, store, 'purchase', lines, {
+      by: store.manager,
+      partyId: supplier.id,
+    });
+  }
+}
+
+/** A line of goods that are on the store's shelf, which it buys first if they are not. */
+export async function fromShelf(day, store, product, qty = 1) {
+  const place = { productId: product.id, warehouseId: store.warehouseId };
+  const [level] = await store.manager.list('/stock', place);
+  if ((level?.available ?? 0) < qty)
+    await buy(day, store, [{ product, qty: day.isLongAgo ? qty : qty + 1 }]);
+
+  const units = product.serialTracked
+    ? await store.manager.list('/serials', {
+        ...place,
+        status: 'in_stock',
+        onHand: true,
+      })
+    : [];
+  const serials = units
+    .filter(unit => !unit.reservationId)
+    .map(unit => unit.serial);
+  return {
+    productId: product.id,
+    qty,
+    unitPrice: product.price,
+    serials: serials.slice(0, qty),
+  };
+}
+
+export async function restock(day, store) {
+  const products = await store.manager.list('/products', { limit: 200 });
+  const wantedOf = ({ serialTracked, lowStockLevel }) =>
+    serialTracked ? lowStockLevel + 1 : 8;
+  const items = products
+    .filter(
+      product =>
+        product.components.length === 0 &&
+        product.available <= wantedOf(product) / 2,
+    )
+    .map(product => ({ product, qty: wantedOf(product) - product.available }));
+  await buy(day, store, items);
+}
