@@ -13,6 +13,8 @@ prepareZXingModule({ overrides: { wasmBinary } });
 export default async function decode(imageFile) {
   const symbols = await readBarcodes(imageFile, {
     maxNumberOfSymbols: MAX_CODES,
+    // With the default of two, a slanted EAN is sometimes read as another number.
+    minLineCount: 4,
     textMode: 'Plain',
   });
   return symbols.map(symbol => symbol.text);

@@ -3,7 +3,7 @@ import { cleanCode } from '@nameplate/common/text';
 import sharp from 'sharp';
 import { inWorker } from '../workers.js';
 
-const LONGEST_SIDE = 2400;
+const LONGEST_SIDE = 2000;
 // Bars are only found within about 15° of level or upright.
 const ANGLES = [0, 30, 60];
 
