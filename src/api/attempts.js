@@ -17,7 +17,9 @@ import { isUnchanged, mayRepeat } from '../utils/queueRules';
 import { ApiError, client, isRefusal } from './client';
 import { keeping } from './kept';
 
-export const ALREADY_POSTED = 'not_a_draft';
+const ALREADY_POSTED = 'not_a_draft';
+
+export const wasPosted = entry => entry.refusal?.code === ALREADY_POSTED;
 
 /** Whether sending the same thing again, signed in, would meet the same answer. */
 export const isFinal = error => isRefusal(error) && error.status !== 401;

@@ -5,8 +5,8 @@ import { lookUp } from '../store/replica/lookUp';
 import { isCopyCursor } from '../store/replica/paging';
 import { useSession } from '../store/session';
 
-// The session holds the first, and the replica knows the second better.
-const NEVER_KEPT = ['/me', '/codes'];
+// The session holds the first, the replica knows the second better, and the third is secret.
+const NEVER_KEPT = /\/(me|codes|id-number)$/;
 const NO_LONGER_OURS = [403, 404];
 
 /** Passes on the server's answer to a call, keeping it for later unless it is a search. */
@@ -23,7 +23,7 @@ export function keeping(path, params, answering) {
       await cache.seen.forget(path, params);
   }
   // A full phone loses only the chance to reopen this screen offline.
-  if (cache && !params?.q && !NEVER_KEPT.includes(path)) keep().catch(() => {});
+  if (cache && !params?.q && !NEVER_KEPT.test(path)) keep().catch(() => {});
   return answering;
 }
 

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { wasPosted } from '../api/attempts';
 import { useIsOnline } from '../store/connection';
 import { entriesIn, useDrafts } from '../store/drafts';
 import { countEntries, useCopyAge } from '../utils/outboxSummary';
@@ -30,8 +31,14 @@ function useNews() {
   const isOnline = useIsOnline();
   const queued = useCountIn('queued');
   const refused = useCountIn('refused');
+  const hasPosted = useDrafts(({ entries }) =>
+    Object.values(entries).some(wasPosted),
+  );
   if (refused) {
-    const text = `${isOnline ? '' : 'Offline. '}${refused} could not be posted. See why.`;
+    const trouble = hasPosted
+      ? 'to check: an earlier try was posted.'
+      : 'could not be posted. See why.';
+    const text = `${isOnline ? '' : 'Offline. '}${refused} ${trouble}`;
     return { icon: CircleAlert, tone: 'bad', text };
   }
   if (!isOnline) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ALREADY_POSTED } from '../../api/attempts';
+import { wasPosted } from '../../api/attempts';
 import { sendQueue } from '../../api/queue';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
@@ -11,8 +11,9 @@ const NOT_POSTED = 'It has not been posted, and will be gone from this phone.';
 const PERHAPS_POSTED =
   'The connection dropped while it was being sent, so it may be posted already. If so, you will be told when you reconnect.';
 
-export function EntryActions({ entry: { draft, refusal } }) {
+export function EntryActions({ entry }) {
   const navigation = useNavigation();
+  const { draft, refusal } = entry;
   const { id } = draft;
   const wasSent = useDrafts(drafts => id in drafts.unanswered);
   const open = screen => () => navigation.push(screen, { id });
@@ -20,7 +21,7 @@ export function EntryActions({ entry: { draft, refusal } }) {
   const discard = () => removeLocalDraft(id).then(sendQueue);
   const tryAgain = () => changeEntry(id, { state: 'queued' }).then(sendQueue);
 
-  if (refusal?.code === ALREADY_POSTED) {
+  if (wasPosted(entry)) {
     return (
       <Row>
         <Button fill kind="soft" label="Dismiss" onPress={discard} />

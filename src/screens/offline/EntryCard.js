@@ -1,5 +1,6 @@
 import { DOCUMENT_TYPES, priceFieldOf } from '@nameplate/common/documentTypes';
 import { capitalise } from '@nameplate/common/text';
+import { wasPosted } from '../../api/attempts';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Fact, Facts } from '../../components/Facts';
@@ -24,7 +25,9 @@ export function EntryCard({ entry }) {
   return (
     <Card
       title={labelOf(draft)}
-      aside={<Pill {...statusOf({ status: state })} />}
+      aside={
+        <Pill {...statusOf({ status: wasPosted(entry) ? 'posted' : state })} />
+      }
     >
       <Facts>
         {party && (
