@@ -2,6 +2,7 @@ import { buildServer } from '../server/app.js';
 import { openDatabase } from '../server/db/database.js';
 import { PUBLIC } from '../server/http/access.js';
 import { prepareDatabase } from './postgres.js';
+import { appStores } from './standIns/appStores.js';
 import { createOutbox } from './standIns/outbox.js';
 
 /** The real server on loopback, with stand-ins handed in and a route for the dev panel. */
@@ -18,6 +19,7 @@ export async function startDevServer({
     clock: () => new Date(),
     mail: outbox,
     sms: outbox,
+    appStores,
     logger: { level: 'warn' },
     ...given,
   };
