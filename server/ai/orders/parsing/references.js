@@ -1,0 +1,63 @@
+// How a mention points back at what was said before. The `topic` is the item last spoken of.
+import { is, isKind, kindOf, termsOf } from '../language/tokens.js';
+
+const LONGEST_REFINED = 20;
+
+const isDetail = term => is(term, 'size', 'colour', 'number');
+const isSameKind = (terms, others) =>
+  kindOf(terms)?.key === kindOf(others)?.key;
+
+/** After "two black kettles", "one white" is a kettle too. */
+export function inFull(terms, topic) {
+  if (!topic || !terms.every(isDetail)) return terms;
+  return [
+    ...topic.terms.filter(term => !isDetail(term) && !is(term, 'code')),
+    ...terms,
+  ];
+}
+
+/** The topic's `terms` and match with the mention's added, if it goes on describing it: "Vista TV, 65 inch". */
+export function refinement(topic, { phrase, count, line }, match) {
+  if (!topic || (count && topic.qty) || topic.terms.length > LONGEST_REFINED)
+    return undefined;
+  const bothHave = test =>
+    [topic, phrase].every(({ terms }) => terms.some(test));
+  if (
+    bothHave(isKind) &&
+    (topic.product || !isSameKind(topic.terms, phrase.terms))
+  )
+    return undefined;
+  if (['size', 'colour', 'code'].some(type => bothHave(term => is(term, type))))
+    return undefined;
+
+  const terms = [...topic.terms, ...phrase.terms];
+  const whole = match(terms);
+  const agrees = ({ product, closest }) =>
+    product ? product === whole.product : closest.includes(whole.product);
+  const isOne = whole.product
+    ? agrees(topic) && agrees(match(phrase.terms))
+    : topic.line === line &&
+      phrase.terms.every(term => isDetail(term) || is(term, 'code')) &&
+      !match(phrase.terms).product;
+  return isOne ? { ...whole, terms } : undefined;
+}
+
+/** Whether the terms are a shorter way to name an item: "the fridge" for "Frost 470 L fridge". */
+export function pointsAt(terms, item) {
+  const fullName = [...item.terms, ...termsOf(item.product?.name ?? '')];
+  return (
+    (!kindOf(terms) || isSameKind(terms, fullName)) &&
+    terms.every(({ key }) => fullName.some(term => term.key === key))
+  );
+}
+
+/** The item that gives way in "change A to B" or "B instead". */
+export function replacedBy(terms, { intent, lead, line }, topic, items) {
+  const isLinked =
+    ['to', 'for', 'with'].some(word => lead.has(word)) || lead.has('into');
+  if (isLinked && topic?.line === line) return topic;
+  const alike = items.findLast(
+    item => item.state === 'ordered' && isSameKind(item.terms, terms),
+  );
+  return alike ?? (isLinked && intent ? topic : undefined);
+}
