@@ -43,7 +43,12 @@ async function examine(context, id) {
   const [suggestions] =
     history && !doNotContact ? await suggestFor(context, [profile]) : [[]];
   return {
-    customer: { ...customer, standing: profile.standing, doNotContact },
+    customer: {
+      ...customer,
+      storeId: history?.lines.at(-1).storeId ?? context.storeIds[0],
+      standing: profile.standing,
+      doNotContact,
+    },
     findings,
     profile,
     suggestions,

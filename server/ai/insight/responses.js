@@ -12,7 +12,12 @@ const number = z.number();
 const maybeNumber = number.nullable();
 const orNull = schema => schema.nullable().default(null);
 const rules = z.record(string, z.union([string, number]).optional());
-const person = z.object({ id: string, name: string, phone: string });
+const person = z.object({
+  id: string,
+  name: string,
+  phone: string,
+  storeId: string.describe('Where they last bought'),
+});
 const customer = person.extend({
   standing: maybeString,
   doNotContact: boolean,
@@ -38,7 +43,7 @@ const pitch = z.object({
 const suggestion = pitch.extend({
   kind: string,
   summary: string,
-  customer: person.extend({ storeId: string, overdueDebt: money }),
+  customer: person.extend({ overdueDebt: money }),
   evidence: z.array(
     z.object({
       type: z.enum(['document', 'serial', 'job']),

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../../components/Layout';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { size } from '../../theme';
+import { useFormat } from '../../utils/useFormat';
+
+/** A label and a percentage over a bar. */
+export function ShareBar({ label, note, fraction, onPress }) {
+  const format = useFormat();
+  const Surface = onPress ? Touchable : View;
+  return (
+    <Surface onPress={onPress} style={onPress && styles.target}>
+      <Row>
+        <Text fill>{label}</Text>
+        {Boolean(note) && <Text variant="caption">{note}</Text>}
+        <Text variant="strong" align="right" style={styles.figure}>
+          {format.percent(fraction)}
+          {onPress && '\u00A0›'}
+        </Text>
+      </Row>
+      <ProgressBar fraction={fraction} />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.touch, justifyContent: 'center' },
+  figure: { minWidth: size.touch },
+});

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import { Card } from '../../../components/Card';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { EmptyState } from '../../../components/States';
+import { AccuracyCard } from '../AccuracyCard';
+import { CustomerHeading } from '../CustomerHeading';
+import { ShareBar } from '../ShareBar';
+import { CallCard } from '../calls/CallCard';
+import { SuggestionCard } from '../calls/SuggestionCard';
+import { Suggestions } from '../calls/Suggestions';
+import { ComparisonCard } from '../segments/ComparisonCard';
+import { useFigures } from '../useFigures';
+import { HabitFacts } from './HabitFacts';
+
+function Preferences({ title, items }) {
+  const format = useFigures();
+  if (items.length === 0) return null;
+  return (
+    <Card title={title}>
+      {items.map(({ name, share, everyoneShare }) => (
+        <ShareBar
+          key={name}
+          label={name}
+          note={everyoneShare && `everyone ${format.percent(everyoneShare)}`}
+          fraction={share}
+        />
+      ))}
+    </Card>
+  );
+}
+
+function SegmentSteps({ insight: { campaign, suggestions, segment } }) {
+  return (
+    <>
+      <SectionTitle>Suggested campaign</SectionTitle>
+      <SuggestionCard suggestion={campaign} />
+      {suggestions.length > 0 && <SectionTitle>Call these first</SectionTitle>}
+      {suggestions.map(call => (
+        <CallCard
+          key={call.customer.id}
+          suggestion={call}
+          storeId={segment.storeId}
+        />
+      ))}
+    </>
+  );
+}
+
+/** An insight into a customer or a segment, fresh or saved. */
+export function InsightReport({ insight }) {
+  const { navigate } = useNavigation();
+  const { name, customer, comparison, suggestions } = insight;
+  if (insight.purchaseFrequency.purchases === 0) {
+    return (
+      <EmptyState
+        icon={ShoppingCart}
+        title="No purchases yet"
+        message="An insight starts from the first sale that is kept."
+      />
+    );
+  }
+
+  const openCall = () => navigate('Call', { customerId: customer.id });
+  return (
+    <>
+      {comparison && <ComparisonCard name={name} comparison={comparison} />}
+      <Card>
+        {customer && <CustomerHeading customer={customer} />}
+        <HabitFacts insight={insight} />
+      </Card>
+      <Preferences title="Prefers" items={insight.preferredCategories} />
+      {customer ? (
+        <Suggestions
+          customer={customer}
+          suggestions={suggestions}
+          action={{ label: 'Contact', onPress: openCall }}
+        />
+      ) : (
+        <SegmentSteps insight={insight} />
+      )}
+      <Preferences title="Preferred brands" items={insight.preferredBrands} />
+      <AccuracyCard accuracy={insight.accuracy} />
+    </>
+  );
+}
