@@ -1,5 +1,5 @@
 import { groupThousands } from '../currencies.js';
-import { isZero, negate, subtract, times } from '../money.js';
+import { isZero, subtract, times } from '../money.js';
 
 const figure = (label, cellOf) => ({ label, cellOf, isFigure: true });
 const signed = count =>
@@ -18,7 +18,7 @@ function quantityColumns({ type, status, isOpening }) {
 
 function priceColumns({ lines }, money) {
   const discount = figure('Discount', line =>
-    isZero(line.discount) ? '' : money(negate(line.discount)),
+    isZero(line.discount) ? '' : money(line.discount),
   );
   return [
     figure('Price', line => money(line.unitPrice)),

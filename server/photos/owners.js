@@ -1,5 +1,6 @@
 import { raw, sql } from '../db/sql.js';
 import { conflict, found } from '../http/refusals.js';
+import { ratedAlready } from '../jobs/write.js';
 
 /** The records that can have photos, by the field that names one. */
 const OWNERS = {
@@ -8,14 +9,15 @@ const OWNERS = {
     topic: 'jobs',
     table: raw('service_jobs'),
     isClosed: raw('rating is not null'),
-    whyClosed: 'This job has been rated, so it can no longer change.',
+    refusal: ratedAlready,
   },
   claimId: {
     noun: 'subsidy claim',
     topic: 'subsidy',
     table: raw('subsidy_orders'),
     isClosed: raw("status = 'settled'"),
-    whyClosed: 'This claim has been settled, so its photos stay as they are.',
+    refusal: () =>
+      conflict('read_only', 'This claim has been settled, so its photos stay.'),
   },
 };
 
@@ -32,7 +34,7 @@ export async function findOwner({ db, storeIds }, named, locking = sql``) {
 /** Locks a record whose photos are about to change, and tells its store. */
 export async function beginChange(context, named) {
   const owner = await findOwner(context, named, sql`for no key update`);
-  if (owner.isClosed) throw conflict('read_only', owner.whyClosed);
+  if (owner.isClosed) throw owner.refusal();
   context.announce({ topic: owner.topic, storeIds: [owner.storeId] });
   return owner;
 }

@@ -2,7 +2,9 @@ import { inWorker } from '../workers.js';
 
 export const PDF = 'application/pdf';
 
-const render = inWorker(new URL('render/worker.js', import.meta.url));
+const layOut = inWorker(new URL('render/worker.js', import.meta.url));
+const render = async (layout, content) =>
+  Buffer.from(await layOut({ layout, content }));
 
 /**
  * Lays a printout out as a PDF. Every value is text that is ready to be read.
@@ -20,13 +22,17 @@ const render = inWorker(new URL('render/worker.js', import.meta.url));
  * signatures  a label for each line to sign on
  * footer      closing words
  */
-export async function renderPdf(printout) {
-  const bytes = await render({
-    paper: 'a4',
+export const renderPdf = ({ paper = 'a4', ...printout }) =>
+  render(paper, {
     totals: [],
     notes: [],
     signatures: [],
     ...printout,
+    name: printout.number ?? printout.title,
+    facts: printout.facts.filter(fact => fact.value),
+    rows: printout.rows.map(row => ({ notes: [], ...row })),
   });
-  return Buffer.from(bytes);
-}
+
+/** A sheet to put up: a `title`, a `message`, a `url` as a large QR code, and the `letterhead`. */
+export const renderPoster = poster =>
+  render('poster', { ...poster, name: poster.title });

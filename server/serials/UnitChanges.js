@@ -59,8 +59,8 @@ export class UnitChanges {
   #byParent;
   #byProduct;
 
-  constructor(units, { documentId = null, storeId, movedAt }) {
-    this.origin = { documentId, storeId, movedAt };
+  constructor(units, { documentId = null, jobId = null, storeId, movedAt }) {
+    this.origin = { documentId, jobId, storeId, movedAt };
     this.#bySerial = indexBy(units, 'serialKey');
     this.#byParent = groupBy(units, unit => unit.parentId);
     this.#byProduct = groupBy(units, unit => unit.productId);

@@ -23,7 +23,7 @@ const ifOpenToCaller = string.nullish();
 const event = z.object({
   id: integer,
   kind: string.describe(
-    'A document type, or void, released, restocked, scrapped or corrected',
+    'A document type, or void, released, restocked, scrapped, corrected, install or repair',
   ),
   at: string,
   storeName: string,
@@ -31,6 +31,9 @@ const event = z.object({
   documentId: ifOpenToCaller,
   documentNumber: ifOpenToCaller,
   documentType: ifOpenToCaller,
+  jobId: ifOpenToCaller,
+  jobNumber: ifOpenToCaller,
+  jobStatus: ifOpenToCaller,
   partyId: ifOpenToCaller,
   partyName: ifOpenToCaller,
   toStoreName: ifOpenToCaller,

@@ -4,15 +4,21 @@ import { isoInstant, jsonList, nameFrom, sql } from '../db/sql.js';
 import { Refusal } from '../http/refusals.js';
 import { UNIT_FIELDS, withWarranty } from './queries.js';
 
+// Each step of a job is an event, of which the trace shows the latest.
 const EVENTS = jsonList(sql`
   select e.id, e.kind, e.note, ${isoInstant(sql`e.created_at`)} as at,
     e.store_id as "storeId", ${nameFrom('stores', 'e.store_id')} as "storeName",
     d.id as "documentId", d.number as "documentNumber", d.type as "documentType",
     d.to_store_id as "toStoreId", ${nameFrom('stores', 'd.to_store_id')} as "toStoreName",
     ${nameFrom('warehouses', 'd.to_warehouse_id')} as "toWarehouseName",
-    d.party_id as "partyId", ${nameFrom('parties', 'd.party_id')} as "partyName"
-  from serial_events e left join documents d on d.id = e.document_id
-  where e.unit_id = u.id order by e.id`);
+    d.party_id as "partyId", ${nameFrom('parties', 'd.party_id')} as "partyName",
+    j.id as "jobId", j.number as "jobNumber", j.status as "jobStatus"
+  from serial_events e
+  left join documents d on d.id = e.document_id
+  left join service_jobs j on j.id = e.job_id
+  where e.unit_id = u.id and (e.job_id is null or j.serial_unit_id = u.id and e.id = (
+    select max(id) from serial_events where unit_id = u.id and job_id = j.id))
+  order by e.id`);
 
 const relatives = condition =>
   jsonList(sql`

@@ -41,7 +41,7 @@ export function writeUnits(
   { db, company, now },
   { added, changed, events, origin },
 ) {
-  const { documentId, storeId, movedAt } = origin;
+  const { documentId, jobId, storeId, movedAt } = origin;
   const shared = { companyId: company.id, storeId };
   const arrival = {
     ...shared,
@@ -62,6 +62,7 @@ export function writeUnits(
         insertAll('serial_events', events, EVENT, {
           ...shared,
           documentId,
+          jobId,
           createdAt: now,
         }),
       ),

@@ -23,6 +23,7 @@ create table service_jobs (
   fee numeric(12, 2) not null default 0 check (fee >= 0),
   -- What was paid on completion. Later receipts are party entries against the job's id.
   paid numeric(12, 2) not null default 0 check (paid between 0 and fee),
+  account_id uuid,
   rating_token text not null unique default replace(gen_random_uuid()::text, '-', ''),
   rating int check (rating between 1 and 5),
   rating_comment text,
@@ -42,6 +43,7 @@ create table service_jobs (
   foreign key (customer_id, company_id) references parties (id, company_id),
   foreign key (serial_unit_id, company_id) references serial_units (id, company_id),
   foreign key (sale_id, company_id) references documents (id, company_id),
+  foreign key (account_id, company_id) references accounts (id, company_id),
   foreign key (technician_id, company_id) references users (id, company_id)
 );
 create index on service_jobs (company_id, listed_at, id);
@@ -49,6 +51,7 @@ create index on service_jobs (company_id, status, listed_at, id);
 create index on service_jobs (store_id, listed_at, id) where is_open;
 create index on service_jobs (customer_id);
 create index on service_jobs (technician_id, scheduled_at);
+create index on service_jobs (store_id, scheduled_at);
 create index on service_jobs (store_id) include (technician_id, rating) where status = 'done';
 create index on service_jobs (serial_unit_id) where serial_unit_id is not null;
 create index on service_jobs using gin (search_text gin_trgm_ops) with (fastupdate = off);

@@ -1,5 +1,6 @@
 import { words } from './fonts.js';
 import {
+  NAVY,
   codeOf,
   pageNumber,
   repeatingHeader,
@@ -7,7 +8,6 @@ import {
   totalLine,
 } from './parts.js';
 
-const NAVY = '#233E55';
 const MINT = '#EBF7F6';
 const GREY = '#5B6472';
 const LINE = '#C5CCD4';

@@ -1,5 +1,7 @@
-// What both paper sizes have in common.
+// What the layouts have in common.
 import { words } from './fonts.js';
+
+export const NAVY = '#233E55';
 
 // More than this may not fit on one page.
 const LONG_ROW_CHARACTERS = 600;
@@ -13,8 +15,8 @@ export const repeatingHeader = rows => ({
   dontBreakRows: rows.every(row => lengthOf(row) < LONG_ROW_CHARACTERS),
 });
 
-export const codeOf = (number, style) =>
-  number ? [{ qr: number, eccLevel: 'M', ...style }] : [];
+export const codeOf = (content, style) =>
+  content ? [{ qr: content, eccLevel: 'M', ...style }] : [];
 
 export const totalLine = ({ label, value, isTotal }) => ({
   columns: [words(label), words(value, { width: 'auto', noWrap: true })],

@@ -6,10 +6,9 @@ import { colors } from '../../theme';
 
 /** A stored photo, filling its parent. It is fetched with the user's token and kept in memory only. */
 export function Photo({ id, label, thumbnail = false }) {
-  const path = `/photos/${id}`;
   const { data, isError } = useQuery({
-    queryKey: [path, { thumbnail }],
-    queryFn: () => download(path, { thumbnail }),
+    queryKey: ['photo', id, thumbnail],
+    queryFn: () => download(`/photos/${id}`, { thumbnail }),
     staleTime: 'static',
   });
   if (data) {

@@ -1,1 +1,3 @@
-export const printingScreens = {};
+import { PrinterTemplateScreen } from './PrinterTemplateScreen';
+
+export const printingScreens = { PrinterTemplate: PrinterTemplateScreen };

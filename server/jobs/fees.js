@@ -1,0 +1,37 @@
+import { negate, times } from '@nameplate/common/money';
+import { book } from '../accounts/booking.js';
+import { lockParties } from '../books/credits.js';
+import { sql } from '../db/sql.js';
+import { conflict } from '../http/refusals.js';
+
+export function bookFee(context, job, { isReversal = false } = {}) {
+  const { id, storeId, customerId, accountId } = job;
+  const sign = isReversal ? -1 : 1;
+  const fee = times(job.fee, sign);
+  const paid = times(job.paid, sign);
+  const debt = { partyId: customerId, storeId, againstId: id };
+  const books = {
+    profit: [{ storeId, kind: 'service_fee', amount: fee }],
+    party: [
+      { ...debt, kind: 'service_fee', amount: fee },
+      { ...debt, kind: 'payment', amount: negate(paid) },
+    ],
+    ledger: [{ accountId, kind: 'receipt', amount: paid }],
+  };
+  return book(context, job, books, { isReversal });
+}
+
+export async function reverseFee(context, job) {
+  const { db } = context;
+  await lockParties(db, [job.customerId]);
+  const laterReceipt = await db.row(sql`
+    select from party_entries where against_id = ${job.id} and cause_id <> ${job.id}
+    having sum(amount) <> 0`);
+  if (laterReceipt) {
+    throw conflict(
+      'receipt_stands',
+      'A later receipt is set against this fee. Reverse that first.',
+    );
+  }
+  await bookFee(context, job, { isReversal: true });
+}

@@ -1,0 +1,88 @@
+import { JOB_STATUS_LABELS, JOB_STEPS } from '@nameplate/common/jobs';
+import { searchText } from '@nameplate/common/search';
+import { nextNumber } from '../db/numbering.js';
+import { assignments, sql, valuesOf } from '../db/sql.js';
+import { conflict, forbidden, found } from '../http/refusals.js';
+import { JOB_FIELDS } from './queries.js';
+import { lockSoldUnit, objectionTo, recordOnUnit } from './units.js';
+
+export const ratedAlready = () =>
+  conflict('read_only', 'This job has been rated, so it can no longer change.');
+
+/** Locks a job on which this user may take this one of the JOB_STEPS now. */
+export async function lockJob({ db, user }, id, step) {
+  const job = await db.row(sql`
+    select ${JOB_FIELDS} from service_jobs j
+    where id = ${id} and store_id = any(${user.storeIds}) for no key update`);
+  if (found(job, 'job').rating) throw ratedAlready();
+
+  const { from, isAllowed } = JOB_STEPS[step];
+  if (!from.includes(job.status)) {
+    const status = JOB_STATUS_LABELS[job.status].toLowerCase();
+    throw conflict(
+      'wrong_status',
+      `You cannot ${step} a job that is ${status}.`,
+    );
+  }
+  if (!isAllowed(user, job))
+    throw forbidden(`Ask a manager to ${step} this job.`);
+  return job;
+}
+
+/** The unit that the job names, locked, or a refusal if the job may not have it. */
+export async function guardedUnit(context, job) {
+  const unit = await lockSoldUnit(context, job.serial);
+  const objection = objectionTo(job, unit, context.company);
+  if (objection) throw objection;
+  return unit;
+}
+
+function derivedFields({ number, phone, serial, appliance }, unit) {
+  const name = appliance || unit?.productName || '';
+  return {
+    serialUnitId: unit?.id ?? null,
+    appliance: name,
+    searchText: searchText(number, phone, serial, name),
+  };
+}
+
+async function finishWrite(context, unit, before, after) {
+  if (unit) await recordOnUnit(context, unit, before, after);
+  const { companyId, storeId } = after;
+  context.announce({ companyId, topic: 'jobs', storeIds: [storeId] });
+  if (unit)
+    context.announce({ companyId, topic: 'stock', storeIds: [unit.storeId] });
+}
+
+/** Numbers and stores a requested job, and answers its id. */
+export async function insertJob(context, fields, unit) {
+  const { db, company, now, today } = context;
+  const { counting, number } = nextNumber(
+    { storeId: fields.storeId, type: 'job' },
+    'JB',
+    today,
+  );
+  const job = {
+    ...fields,
+    ...(await db.row(sql`${counting} select ${number} as number`)),
+    companyId: company.id,
+    status: 'requested',
+    createdAt: now,
+  };
+  const stored = await db.row(sql`
+    insert into service_jobs ${valuesOf({ ...job, ...derivedFields(job, unit) })} returning *`);
+  await finishWrite(context, unit, {}, stored);
+  return stored.id;
+}
+
+export async function updateJob(context, before, change) {
+  const job = { ...before, ...change };
+  // Cancelling is the way out of a job that the guard refuses.
+  const unit = await (job.status === 'cancelled'
+    ? lockSoldUnit(context, job.serialUnitId && job.serial)
+    : guardedUnit(context, job));
+  const stored = await context.db.row(sql`
+    update service_jobs set ${assignments({ ...change, ...derivedFields(job, unit) })}
+    where id = ${job.id} returning *`);
+  await finishWrite(context, unit, before, stored);
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '../../components/Card';
+import { Fact, Facts } from '../../components/Facts';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../utils/useFormat';
+import { JobStatusPill } from './JobStatusPill';
+import { Stars } from './Stars';
+import { timeFactOf, titleOf } from './wording';
+
+export function JobCard({ job }) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const remark = job.ratingComment ? `“${job.ratingComment}”` : job.note;
+  return (
+    <Card
+      title={titleOf(job)}
+      aside={<JobStatusPill job={job} />}
+      onPress={() => navigation.push('Job', { id: job.id })}
+    >
+      <Facts>
+        <Fact label="Customer" value={job.customerName} />
+        <Fact {...timeFactOf(job, format)} />
+        <Fact label="Technician" value={job.technicianName ?? 'Not assigned'} />
+        {job.rating ? (
+          <Fact label="Rating">
+            <Stars rating={job.rating} />
+          </Fact>
+        ) : (
+          <Fact label="Store" value={job.storeName} />
+        )}
+      </Facts>
+      {Boolean(remark) && (
+        <Text variant="note" numberOfLines={2}>
+          {remark}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import { calendar, instantAt, localTime } from '@nameplate/common/dates';
+import Clock from 'lucide-react-native/icons/clock';
+import { ChoiceChips } from '../../components/Chips';
+import { Row } from '../../components/Layout';
+import { Sheet } from '../../components/Sheet';
+import { DateBox } from '../../components/forms/DateBox';
+import { PickerBox } from '../../components/forms/PickerBox';
+import { useField } from '../../components/forms/fields';
+import { useSession } from '../../store/session';
+import { useFormat } from '../../utils/useFormat';
+import { useToggle } from '../../utils/useToggle';
+
+const USUAL_START = '09:00';
+const HALF_HOURS = Array.from({ length: 32 }, (_, index) => {
+  const time = calendar(0)
+    .hour(6)
+    .add(index * 30, 'minute')
+    .format('HH:mm');
+  return { value: time, label: time };
+});
+
+/** An instant, picked as a date and a time in the company's zone. */
+export function TimeField({ form, name }) {
+  const { timeZone } = useSession(session => session.company);
+  const { value, onChange, error } = useField(form, name);
+  const format = useFormat();
+  const sheet = useToggle();
+  const [date, time] = value ? localTime(value, timeZone).split('T') : [];
+  const set = (day, clock) => onChange(instantAt(`${day}T${clock}`, timeZone));
+
+  function chooseTime(clock) {
+    sheet.close();
+    set(date ?? format.today(), clock);
+  }
+
+  return (
+    <Row align="flex-start">
+      <DateBox
+        fill
+        label="Date"
+        value={date}
+        error={error}
+        onChange={day => set(day, time ?? USUAL_START)}
+      />
+      <PickerBox
+        fill
+        label="Time"
+        icon={Clock}
+        text={time}
+        onPress={sheet.open}
+      />
+      <Sheet toggle={sheet} title="Time">
+        <ChoiceChips
+          wrap
+          options={HALF_HOURS}
+          value={time}
+          onChange={chooseTime}
+        />
+      </Sheet>
+    </Row>
+  );
+}
