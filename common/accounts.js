@@ -1,4 +1,4 @@
-import { isNegative, isPositive, min, subtract } from './money.js';
+import { abs, isNegative, negate } from './money.js';
 
 export const VOUCHER_KINDS = {
   receipt: { label: 'Receipt', prefix: 'RC' },
@@ -25,6 +25,9 @@ export const AGE_BANDS = [
   { fromDay: 91, label: 'Over 90 days' },
 ];
 
+export const ageBandOf = days =>
+  AGE_BANDS.filter(band => band.fromDay > 0 && days >= band.fromDay).length;
+
 /** What profit is made of. Each figure carries its own sign, so profit is their sum. */
 export const PROFIT_FIGURES = {
   netSales: 'Net sales',
@@ -38,25 +41,14 @@ export const PROFIT_FIGURES = {
 export const entryTitle = ({ label, isReversal }) =>
   isReversal ? `${label}, reversed` : label;
 
-/** Says which way a statement's closing balance runs, so that it needs no sign. */
-export function closingLabel({ party, closing }) {
-  if (isNegative(closing)) return 'Closing credit';
-  return party.type === 'customer'
-    ? 'Closing balance due'
-    : 'Closing balance to pay';
-}
-
-/** Spends an amount on items in their order. Answers each item's part, and what is `left`. */
-export function allocate(amount, items) {
-  let left = amount;
-  const parts = items.map(item => {
-    const part = min(left, item.amount);
-    left = subtract(left, part);
-    return { ...item, amount: part };
-  });
-  return { parts: parts.filter(part => isPositive(part.amount)), left };
-}
-
-/** The chosen open items, or all of them if none is chosen. */
-export const chosenOrAll = (items, ids) =>
-  ids.length === 0 ? items : items.filter(item => ids.includes(item.againstId));
+/** A statement's sum, on screen and on paper. The last line says which way it runs, so needs no sign. */
+export const statementTotals = ({ opening, charged, credited, closing }) => [
+  { label: 'Opening balance', amount: opening },
+  { label: 'Charged', amount: charged },
+  { label: 'Paid or credited', amount: negate(credited) },
+  {
+    label: isNegative(closing) ? 'Closing credit' : 'Closing balance due',
+    amount: abs(closing),
+    isTotal: true,
+  },
+];

@@ -21,6 +21,18 @@ export const OPEN_STAGES = ['draft', 'submitted', 'approved', 'rejected'];
 
 export const isOpenClaim = claim => OPEN_STAGES.includes(claim.stage);
 
+export const eligibleLines = sale =>
+  sale.lines.filter(line => line.product.subsidyEligible && line.leftQty > 0);
+
+/** Why a posted sale cannot take a claim, or null if it can. */
+export function obstacleToClaim(sale) {
+  if (sale.claim) return 'This sale already has a subsidy claim.';
+  if (!sale.partyId) return 'A subsidy needs a named customer.';
+  if (eligibleLines(sale).length === 0)
+    return 'Nothing on this sale is eligible for a subsidy.';
+  return null;
+}
+
 /** Each step leads `from` some stages `to` another. */
 export const CLAIM_STEPS = {
   submit: { from: ['draft', 'rejected'], to: 'submitted', roles: STAFF },

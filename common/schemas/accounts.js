@@ -47,7 +47,7 @@ export const newTransfer = voucher
     error: 'Choose a different account.',
   });
 
-export const newPayment = voucher
+const payment = voucher
   .extend({
     kind: z
       .enum(['payment', 'refund', 'offset'])
@@ -69,12 +69,18 @@ export const newPayment = voucher
       .default(false)
       .describe('Keep what a payment leaves over as credit'),
   })
-  .refine(form => (form.kind === 'offset') === (form.parts.length === 0), {
+  .refine(form => form.kind === 'offset' || form.parts.length > 0, {
     path: ['parts'],
-    error: 'A payment or refund needs an amount, and using credit takes none.',
+    error: 'Enter an amount and its account.',
   });
 
-export const agreement = z.object({ date, storeId: id.optional() });
+// Using credit moves no money, so whatever a form still holds in its parts is dropped.
+export const newPayment = z.preprocess(
+  form => (form?.kind === 'offset' ? { ...form, parts: [] } : form),
+  payment,
+);
+
+export const agreement = z.object({ date, storeId: id.nullish() });
 
 const inPeriod = query =>
   query.extend({ from: date, to: date }).refine(({ from, to }) => from <= to, {

@@ -53,10 +53,10 @@ export const reportRoutes = [
     params: byId,
     query: openItemQuery,
     response: openItems,
-    handle: async (context, { params, query }) => ({
-      party: await findParty(context, params.id),
-      ...(await readOpenItems(context, { ...query, partyId: params.id })),
-    }),
+    async handle(context, { params, query }) {
+      const party = await findParty(context, params.id);
+      return readOpenItems(context, { ...query, partyId: party.id });
+    },
   },
   {
     route: 'GET /parties/:id/statement',

@@ -78,10 +78,8 @@ export const voucher = voucherSummary.extend({
 });
 
 const openItem = explained.extend({ againstId: string, date: string });
-const party = z.object({ id: string, type: string, name: string });
 
 export const openItems = z.object({
-  party,
   debts: z.array(openItem),
   credits: z.array(openItem),
 });
@@ -113,7 +111,7 @@ export const agreed = z.object({
 });
 
 export const statement = z.object({
-  party,
+  party: z.object({ id: string, type: string, name: string }),
   from: string,
   to: string,
   opening: money,

@@ -1,7 +1,7 @@
-import { closingLabel, entryTitle } from '@nameplate/common/accounts';
+import { entryTitle, statementTotals } from '@nameplate/common/accounts';
 import { formatMoney } from '@nameplate/common/currencies';
 import { formatDate } from '@nameplate/common/dates';
-import { abs, isPositive, negate } from '@nameplate/common/money';
+import { abs, isPositive } from '@nameplate/common/money';
 import { formatPeriod } from '@nameplate/common/periods';
 import { letterheadOf } from '@nameplate/common/printouts/document';
 import { listStores } from '../company/stores.js';
@@ -50,16 +50,10 @@ export async function printStatement(context, partyId, period) {
     ],
     columns: COLUMNS,
     rows: statement.movements.map(movement => rowOf(movement, money)),
-    totals: [
-      { label: 'Opening balance', value: money(statement.opening) },
-      { label: 'Charged', value: money(statement.charged) },
-      { label: 'Paid or credited', value: money(negate(statement.credited)) },
-      {
-        label: closingLabel(statement),
-        value: money(abs(statement.closing)),
-        isTotal: true,
-      },
-    ],
+    totals: statementTotals(statement).map(({ amount, ...total }) => ({
+      ...total,
+      value: money(amount),
+    })),
     notes: statement.agreements
       .filter(agreed => !agreed.hasChanged)
       .map(

@@ -1,5 +1,6 @@
 import { formatMoney } from '@nameplate/common/currencies';
 import { exceeds, negate, share, sumOf } from '@nameplate/common/money';
+import { eligibleLines, obstacleToClaim } from '@nameplate/common/subsidy';
 import { writeBooks } from '../books/journals.js';
 import { jsonList, jsonRecord, sql, valuesOf } from '../db/sql.js';
 import { conflict } from '../http/refusals.js';
@@ -21,14 +22,10 @@ export async function openClaim(context, sale, amount) {
   const { db, company, now } = context;
   const { storeId, partyId } = sale;
   const place = { field: 'subsidyAmount' };
-  if (!partyId)
-    throw conflict(
-      'customer_needed',
-      'A subsidy needs a named customer.',
-      place,
-    );
+  const obstacle = obstacleToClaim(sale);
+  if (obstacle) throw conflict('cannot_claim', obstacle, place);
 
-  const lines = sale.lines.filter(line => line.product.subsidyEligible);
+  const lines = eligibleLines(sale);
   const eligible = sumOf(lines, 'leftNet');
   if (exceeds(amount, eligible)) {
     const limit = formatMoney(eligible, company.currency);

@@ -1,0 +1,65 @@
+import { isZero } from '@nameplate/common/money';
+import { useState } from 'react';
+import { useRecord } from '../../../api/queries';
+import { Dropdown } from '../../../components/Dropdown';
+import { FieldFrame } from '../../../components/forms/FieldFrame';
+import { FormLoader } from '../../../components/forms/FormLoader';
+import { optionsOf } from '../../../utils/options';
+import { PaymentForm } from './PaymentForm';
+import { useActiveStores } from './fields';
+
+/** Each store keeps its own debts, so the form starts at one where the party has a balance. */
+function AtStore({ party, start }) {
+  const stores = useActiveStores().stores.filter(
+    store => party.sharedAcrossStores || store.id === party.storeId,
+  );
+  const hasBalance = store =>
+    party.balances.some(
+      own => own.storeId === store.id && !isZero(own.balance),
+    );
+  const [storeId, setStoreId] = useState(
+    start.storeId ?? (stores.find(hasBalance) ?? stores[0])?.id,
+  );
+  // Not cached, since the amount offered must be what is due now.
+  const query = useRecord(
+    `/parties/${party.id}/open-items`,
+    { storeId },
+    { gcTime: 0 },
+  );
+
+  return (
+    <FormLoader title="Payment" query={query}>
+      {open => (
+        <PaymentForm
+          key={storeId}
+          party={party}
+          storeId={storeId}
+          open={open}
+          documentId={start.documentId}
+        >
+          {stores.length > 1 && (
+            <FieldFrame label="Store">
+              <Dropdown
+                label="Store"
+                options={optionsOf(stores)}
+                value={storeId}
+                onChange={setStoreId}
+              />
+            </FieldFrame>
+          )}
+        </PaymentForm>
+      )}
+    </FormLoader>
+  );
+}
+
+export function PaymentFormScreen({ route }) {
+  return (
+    <FormLoader
+      title="Payment"
+      query={useRecord(`/parties/${route.params.partyId}`)}
+    >
+      {party => <AtStore party={party} start={route.params} />}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,115 @@
+import { PROFIT_FIGURES } from '@nameplate/common/accounts';
+import { isNegative, isPositive, isZero } from '@nameplate/common/money';
+import { periodNamed } from '@nameplate/common/periods';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useRecord } from '../../../api/queries';
+import { FigureCard } from '../../../components/FigureCard';
+import { ListRow, RowCard } from '../../../components/ListRow';
+import { Page } from '../../../components/Page';
+import { PeriodPicker } from '../../../components/PeriodPicker';
+import { Pill } from '../../../components/Pill';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { Loaded } from '../../../components/States';
+import { Text } from '../../../components/Text';
+import { Bars } from '../../../components/charts/Bars';
+import { useFormat } from '../../../utils/useFormat';
+
+function Headline({ report: { profit, netSales, series } }) {
+  const format = useFormat();
+  const margin = [profit, netSales].every(isPositive) && (
+    <Pill tone="good" label={`${format.percent(profit / netSales)} of sales`} />
+  );
+  return (
+    <FigureCard label="Profit" amount={profit} aside={margin}>
+      {series.every(part => isZero(part.profit)) ? (
+        <Text variant="note">
+          Nothing was earned or spent. Try other dates.
+        </Text>
+      ) : (
+        <Bars
+          label={series
+            .map(part => `${part.label} ${format.money(part.profit)}`)
+            .join(', ')}
+          points={series.map(part => ({
+            label: part.label,
+            value: Number(part.profit),
+            isCurrent: part.to === format.today(),
+          }))}
+        />
+      )}
+    </FigureCard>
+  );
+}
+
+function Figures({ report, scope }) {
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const row = ({ figure, category, amount = report[figure] }) => (
+    <ListRow
+      key={figure + category}
+      title={category ?? PROFIT_FIGURES[figure]}
+      value={format.money(amount)}
+      onPress={() => navigate('ProfitEntries', { ...scope, figure, category })}
+    />
+  );
+  return (
+    <>
+      <RowCard>
+        {Object.keys(PROFIT_FIGURES).map(figure => row({ figure }))}
+      </RowCard>
+      {report.categories.length > 0 && (
+        <SectionTitle>Income and expenses</SectionTitle>
+      )}
+      <RowCard>{report.categories.map(row)}</RowCard>
+    </>
+  );
+}
+
+function ByStore({ stores, period }) {
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  return (
+    <>
+      <SectionTitle>By store</SectionTitle>
+      <RowCard>
+        {stores.map(({ storeId, name, netSales, profit }) => (
+          <ListRow
+            key={storeId}
+            title={name}
+            note={`Sales ${format.money(netSales)}`}
+            value={format.money(profit)}
+            tone={isNegative(profit) ? 'bad' : 'good'}
+            onPress={() => navigate('StoreProfit', { storeId, name, period })}
+          />
+        ))}
+      </RowCard>
+      <SectionTitle>All stores together</SectionTitle>
+    </>
+  );
+}
+
+export function ProfitTab({ storeId, firstPeriod }) {
+  const format = useFormat();
+  const [period, setPeriod] = useState(
+    firstPeriod ?? periodNamed('last30Days', format.today()),
+  );
+  const scope = { ...period, storeId };
+  const query = useRecord('/profit', scope);
+  return (
+    <Page onRefresh={query.refetch}>
+      <PeriodPicker value={period} onChange={setPeriod} />
+      <Loaded query={query}>
+        {report => (
+          <>
+            <Headline report={report} />
+            {report.stores.length > 1 && (
+              <ByStore stores={report.stores} period={period} />
+            )}
+            <Figures report={report} scope={scope} />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,78 @@
+import { abs, isNegative, isZero } from '@nameplate/common/money';
+import { isManager } from '@nameplate/common/roles';
+import { useNavigation } from '@react-navigation/native';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import { Banner } from '../../components/Banner';
+import { Fact, Facts } from '../../components/Facts';
+import { FigureCard } from '../../components/FigureCard';
+import { ListRow, RowCard } from '../../components/ListRow';
+import { useSession } from '../../store/session';
+import { useFormat } from '../../utils/useFormat';
+import { ProgressFact } from './ProgressFact';
+import { StagePill } from './StagePill';
+
+function CustomerDue({ claim }) {
+  const { customerDue, customerId: partyId, storeId, documentId } = claim;
+  const { navigate } = useNavigation();
+  const maySettle = isManager(useSession(session => session.user));
+  const amount = useFormat().money(abs(customerDue));
+  if (isZero(customerDue)) return null;
+
+  const [state, offer] = isNegative(customerDue)
+    ? [`The customer has overpaid by ${amount}.`, 'Tap to refund it.']
+    : [`The customer still owes ${amount}.`, 'Tap to record a payment.'];
+  const settle = () =>
+    navigate('PaymentForm', { partyId, storeId, documentId });
+  return (
+    <Banner icon={HandCoins} onPress={maySettle ? settle : undefined}>
+      {state} {maySettle && offer}
+    </Banner>
+  );
+}
+
+export function ClaimSummary({ claim }) {
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  return (
+    <>
+      <FigureCard
+        label="Subsidy"
+        amount={claim.subsidyAmount}
+        aside={<StagePill stage={claim.stage} />}
+      >
+        <Facts>
+          <Fact
+            wide
+            label={`Sold at ${claim.storeName}`}
+            value={claim.documentNumber}
+            onPress={() => navigate('Document', { id: claim.documentId })}
+          />
+          <Fact
+            label="Customer"
+            value={claim.customerName}
+            onPress={() => navigate('Party', { id: claim.customerId })}
+          />
+          {claim.accountName ? (
+            <Fact label="Paid into" value={claim.accountName} />
+          ) : (
+            <ProgressFact stage={claim.stage} />
+          )}
+        </Facts>
+      </FigureCard>
+      <CustomerDue claim={claim} />
+      <RowCard>
+        {claim.lines.map(line => (
+          <ListRow
+            key={line.seq}
+            title={line.name}
+            note={[line.subsidyCategory, ...line.serials]
+              .filter(Boolean)
+              .join(' · ')}
+            value={format.money(line.amount)}
+            onPress={() => navigate('Product', { id: line.productId })}
+          />
+        ))}
+      </RowCard>
+    </>
+  );
+}
