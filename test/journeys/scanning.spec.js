@@ -17,7 +17,7 @@ async function pickPhoto(phone, symbols) {
 test('Home opens whatever is scanned, by camera, photo or keyboard', async ({
   phone,
 }) => {
-  const { shop, cable } = await openStockedShop(server);
+  const { shop, cable, purchase } = await openStockedShop(server);
   await shop.patch(`/products/${cable.id}`, { barcode: '036000291452' });
   await phone.signIn(shop);
 
@@ -59,7 +59,7 @@ test('Home opens whatever is scanned, by camera, photo or keyboard', async ({
     );
     await phone.tap('Scan');
     await phone.see('The camera is not allowed');
-    await phone.page.keyboard.type('nothing\na1\n');
-    await phone.see('Bought from Frost Trading');
+    await phone.page.keyboard.type(`nothing\n${purchase.number}\n`);
+    await phone.see('Frost Trading');
   });
 });

@@ -1,8 +1,9 @@
 import { line } from '../support/shop.js';
 import { openStockedShop } from '../support/stockedShop.js';
+import { post } from './support/editor.js';
 import { expect, server, test } from './support/fixtures.js';
 
-test('a unit is found by part of its serial, corrected, and followed to its owner', async ({
+test('a unit is found by part of its serial, corrected, followed to its owner and taken back', async ({
   phone,
 }) => {
   const { shop, tv, chen } = await openStockedShop(server);
@@ -37,9 +38,13 @@ test('a unit is found by part of its serial, corrected, and followed to its owne
   await phone.see('12 Willow Lane');
   await phone.tap(/^VT65-0041/);
   await phone.see('Sold to Chen Yu');
+  await phone.tap('Take a return');
+  await post(phone);
+  await phone.see('Sale return posted');
+  expect((await shop.trace('VT65-0041')).status).toBe('in_stock');
 });
 
-test('a manager restocks a faulty unit and scraps some faulty cables', async ({
+test('a manager restocks a faulty unit, scraps two cables and sends one back', async ({
   phone,
 }) => {
   const { shop, tv, cable, chen } = await openStockedShop(server);
@@ -61,7 +66,13 @@ test('a manager restocks a faulty unit and scraps some faulty cables', async ({
   await phone.tap('Scrap');
   await phone.see('8 on hand · 7 available');
 
-  await phone.tap('Back');
+  await phone.tap('Send back');
+  await post(phone);
+  await phone.see('Purchase return posted');
+  expect(await shop.stockOf(cable)).toMatchObject({ qty: 7, held: 0 });
+
+  await phone.open();
+  await phone.tap('Stock lookup');
   await phone.tap(/^Vista TV/);
   await phone.tap(/^A1 .*Faulty$/);
   await phone.tap('Restock');
