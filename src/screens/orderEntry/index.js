@@ -1,1 +1,3 @@
-export const orderEntryScreens = {};
+import { OrderEntryScreen } from './OrderEntryScreen';
+
+export const orderEntryScreens = { OrderEntry: OrderEntryScreen };

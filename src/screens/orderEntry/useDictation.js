@@ -1,0 +1,35 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useDevice } from '../../store/device';
+import { showError } from '../../utils/toast';
+
+/** Adds what is said to the proposal's input. It stops listening when it is no longer `isShown`. */
+export function useDictation({ proposal, language, isShown, onDenied }) {
+  const speech = useDevice(device => device.speech);
+  const [isListening, setIsListening] = useState(false);
+
+  const listen = useEffectEvent(() =>
+    speech.listen({
+      language,
+      onText: text => proposal.setInput(`${proposal.input}\n${text}`.trim()),
+      onEnd(error) {
+        setIsListening(false);
+        if (error)
+          showError('Nothing could be heard. Try again, or type the order.');
+      },
+    }),
+  );
+  useEffect(
+    () => (isListening && isShown ? listen() : undefined),
+    [isListening, isShown],
+  );
+
+  async function start() {
+    if (await speech.requestPermission()) setIsListening(true);
+    else onDenied();
+  }
+
+  return {
+    isListening,
+    toggle: isListening ? () => setIsListening(false) : start,
+  };
+}
