@@ -1,1 +1,7 @@
-export const marketingScreens = {};
+import { MarketingScreen } from './MarketingScreen';
+import { SavedTextScreen } from './SavedTextScreen';
+
+export const marketingScreens = {
+  Marketing: MarketingScreen,
+  MarketingText: SavedTextScreen,
+};
