@@ -2,9 +2,12 @@
 // in a first round all that the phone should have.
 import { seesCost } from '@nameplate/common/roles';
 import { PARTIES_ON_PHONE } from '@nameplate/common/schemas/sync';
-import { freeCredits } from '../books/credits.js';
-import { jsonList, sql, when } from '../db/sql.js';
-import { PARTY_FIELDS, partyVisibleTo } from '../parties/queries.js';
+import { sql, when } from '../db/sql.js';
+import {
+  PARTY_FIELDS,
+  balancesIn,
+  partyVisibleTo,
+} from '../parties/queries.js';
 import { PRODUCT_FIELDS } from '../products/queries.js';
 import { LEVEL_FIELDS } from '../stock/queries.js';
 
@@ -56,12 +59,6 @@ const recentPartyIds = user => sql`
 const changedPartyIds = (user, changed) => sql`
   select id from parties where ${changed('parties')}
   union select party_id from party_balances b where b.store_id = any(${user.storeIds}) and ${changed('b')}`;
-
-const balancesIn = storeIds =>
-  jsonList(sql`
-    select b.store_id as "storeId", b.balance::text,
-      (select coalesce(sum(amount), 0.00)::text from (${freeCredits(sql`p.id`, sql`b.store_id`)}) free) as credit
-    from party_balances b where b.party_id = p.id and b.store_id = any(${storeIds})`);
 
 const parties = {
   orderBy: { id: 'p.id' },

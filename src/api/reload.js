@@ -5,9 +5,13 @@ const REST_MS = 600;
 
 // Every posting announces 'stock'. A path that is not listed reloads on any change.
 const TOPICS_BY_PATH = [
-  [/^\/(me|stores|warehouses|staff|invites)\b/, ['access', 'company']],
+  [
+    /^\/(me|stores|warehouses|staff|invites|subscription)\b/,
+    ['access', 'company'],
+  ],
   [/^\/products\/labels/, ['products']],
   [/^\/(products|stock)\b/, ['products', 'stock']],
+  [/^\/ai\/(calls|customers|segments|service-lives)\b/, ['insight']],
   [/^\/ai\/(allowance|reports)\b/, ['company', 'reports']],
 ];
 

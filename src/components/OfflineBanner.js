@@ -27,17 +27,18 @@ function CopyAge({ tone }) {
   );
 }
 
-function useNews() {
+function useNews(screen) {
   const isOnline = useIsOnline();
   const queued = useCountIn('queued');
   const refused = useCountIn('refused');
   const hasPosted = useDrafts(({ entries }) =>
     Object.values(entries).some(wasPosted),
   );
-  if (refused) {
+  // Over the editor, it would read as being about the open draft.
+  if (refused && screen !== 'DocumentEditor') {
     const trouble = hasPosted
       ? 'to check: an earlier try was posted.'
-      : 'could not be posted. See why.';
+      : 'could not be posted.';
     const text = `${isOnline ? '' : 'Offline. '}${refused} ${trouble}`;
     return { icon: CircleAlert, tone: 'bad', text };
   }
@@ -54,7 +55,7 @@ export function OfflineBanner({ style }) {
   const navigation = useNavigation();
   const route = useRoute();
   const isOnline = useIsOnline();
-  const news = useNews();
+  const news = useNews(route.name);
   if (!news || route.name === 'Outbox') return null;
   return (
     <Banner

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useEffect, useReducer } from 'react';
+import { AppState } from 'react-native';
 import { useFreshSession } from '../api/auth';
 import {
   followConnection,
@@ -17,11 +18,25 @@ const forgetOnNewAccess = () =>
     if (cache && cache !== before.cache) queryClient.resetQueries();
   });
 
+/** Counts returns from the background, where a socket dies without a word. */
+function useWakings() {
+  const [wakings, wake] = useReducer(count => count + 1, 0);
+  useEffect(() => {
+    const listening = AppState.addEventListener(
+      'change',
+      state => state === 'active' && wake(),
+    );
+    return () => listening.remove();
+  }, []);
+  return wakings;
+}
+
 /** The work that goes on behind the screens for as long as someone is signed in. */
 export function WhileSignedIn() {
   const token = useSession(session => session.token);
   const cache = useCache(state => state.cache);
   const isOnline = useIsOnline();
+  const wakings = useWakings();
 
   useFreshSession();
   useEffect(() => () => queryClient.clear(), []);
@@ -30,7 +45,7 @@ export function WhileSignedIn() {
   useEffect(watchNetwork, []);
   useEffect(
     () => (isOnline ? workOnline(token) : workOffline()),
-    [isOnline, token, cache],
+    [isOnline, token, cache, wakings],
   );
   return null;
 }

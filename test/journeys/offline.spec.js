@@ -3,7 +3,7 @@ import { openStockedShop } from '../support/stockedShop.js';
 import {
   restart,
   setOffline,
-  signInAndLeaveSignal,
+  signInWithCopy,
   storedOn,
 } from './support/connection.js';
 import {
@@ -46,9 +46,7 @@ test('lookups work after an offline restart, and leave the phone with the right 
   const { shop, tv, chen } = await openStockedShop(server);
   const sale = await shop.sell(chen, [line(tv, ['A1'])]);
   const sam = await shop.hire('manager');
-  await signInAndLeaveSignal(phone, shop, sam);
-  await setOffline(phone, false);
-  await phone.seeNo('Offline.');
+  await signInWithCopy(phone, shop, sam);
   await openDocument(phone, sale);
   await phone.tap(/A1/);
   await phone.see('Sold to Chen Yu');

@@ -1,10 +1,6 @@
 import { line } from '../support/shop.js';
 import { openStockedShop } from '../support/stockedShop.js';
-import {
-  restart,
-  setOffline,
-  signInAndLeaveSignal,
-} from './support/connection.js';
+import { restart, setOffline, signInWithCopy } from './support/connection.js';
 import {
   chooseParty,
   leaveSheet,
@@ -51,7 +47,8 @@ test('five queued sales post once each and in order, through a drop and a restar
 }) => {
   const { shop, tv } = await openStockedShop(server);
   await shop.buy([line(tv, ['A3', 'A4', 'A5'])]);
-  await signInAndLeaveSignal(phone, shop, await shop.hire('sales'));
+  await signInWithCopy(phone, shop, await shop.hire('sales'));
+  await setOffline(phone, true);
 
   await queueSale(phone, 'A1', async () => {
     await phone.tap(/^Customer /);
@@ -80,7 +77,8 @@ test('a refused sale keeps its reason and holds up no other, and a kept draft st
 }) => {
   const { shop, tv, cable, chen } = await openStockedShop(server);
   const sam = await shop.hire('sales');
-  await signInAndLeaveSignal(phone, shop, sam);
+  await signInWithCopy(phone, shop, sam);
+  await setOffline(phone, true);
   await queueSale(phone, 'A1', () => chooseParty(phone, 'Chen Yu'));
   await queueSale(phone, cable.sku);
   await queueSale(phone, cable.sku);
@@ -119,16 +117,13 @@ test('a sale whose answer was lost is not made twice by editing it, or by enteri
   phone,
 }) => {
   const { shop, cable } = await openStockedShop(server);
-  await signInAndLeaveSignal(phone, shop);
+  await signInWithCopy(phone, shop);
   async function sellAndLoseAnswer() {
-    await queueSale(phone, cable.sku);
+    await phone.tap('New sale');
+    await scanCodes(phone, [cable.sku]);
     await loseAnswerAfter(phone, 0);
-    const cut = phone.page.waitForEvent(
-      'requestfailed',
-      request => request.method() === 'POST',
-    );
-    await setOffline(phone, false);
-    await cut;
+    await post(phone);
+    await phone.tap('Done');
     await phone.tap(/1 sale will post/);
   }
 
@@ -142,7 +137,6 @@ test('a sale whose answer was lost is not made twice by editing it, or by enteri
   await phone.tap('Dismiss');
   await phone.tap('Back');
 
-  await setOffline(phone, true);
   await sellAndLoseAnswer();
   await phone.tap('Discard');
   await phone.see('it may be posted already');
@@ -163,7 +157,8 @@ test('a sale of goods on a refused purchase waits for that purchase', async ({
 }) => {
   const { shop } = await openStockedShop(server);
   const kettle = await shop.addProduct({ name: 'Kettle' });
-  await signInAndLeaveSignal(phone, shop);
+  await signInWithCopy(phone, shop);
+  await setOffline(phone, true);
   await startDocument(phone, 'Purchase');
   await scanCodes(phone, [kettle.sku]);
   await chooseParty(phone, 'Frost Trading');

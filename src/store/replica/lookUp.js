@@ -1,3 +1,4 @@
+import { listDocuments } from './documents.js';
 import { getParty, listParties } from './parties.js';
 import {
   getProduct,
@@ -9,6 +10,7 @@ import { listUnits, resolveCode, traceSerial } from './units.js';
 
 const LOOKUPS = {
   '/codes': resolveCode,
+  '/documents': listDocuments,
   '/parties': listParties,
   '/parties/:id': getParty,
   '/products': listProducts,

@@ -10,9 +10,8 @@ export const restart = phone => phone.page.reload();
 export const storedOn = async phone =>
   JSON.stringify(await phone.page.context().storageState({ indexedDB: true }));
 
-/** Goes offline once the phone has its copy. */
-export async function signInAndLeaveSignal(phone, shop, person) {
+/** Signs in, and waits until the phone has its copy to work offline from. */
+export async function signInWithCopy(phone, shop, person) {
   await phone.signIn(shop, person);
   await expect.poll(() => storedOn(phone)).toContain('syncedAt');
-  await setOffline(phone, true);
 }

@@ -125,8 +125,13 @@ test('the copy declines what it cannot know', () => {
   assert.equal(copy.get('/documents'), undefined);
 });
 
-test('the number of an opened document is recognised', () => {
-  const opened = path => (path === '/documents/' ? [sale] : []);
+test('an opened document is found by searching, and by scanning its number', () => {
+  const opened = path => (path.startsWith('/documents') ? [sale] : []);
+  const search = query => copy.get('/documents', query, { opened })?.items;
+  assert.deepEqual(search({ type: 'sale', q: 'chen' }), [sale]);
+  assert.equal(search({ type: 'purchase,transfer' }), undefined);
+  assert.deepEqual(search({ q: 'zhou' }), []);
+
   const { document } = copy.get('/codes', { code: sale.number }, { opened });
   assertFields(sale, document);
 });
