@@ -3,6 +3,7 @@ import { DOCUMENT_TYPES } from '@nameplate/common/documentTypes';
 import { totalOf } from '@nameplate/common/lists';
 import { abs, isNegative, isPositive } from '@nameplate/common/money';
 import { countOf } from '@nameplate/common/text';
+import { labelOf } from '../../utils/documentNames';
 
 export const STATUSES = {
   editing: { label: 'On this phone', tone: 'quiet' },
@@ -22,12 +23,6 @@ const USED_UP_BY = {
 };
 
 export const NOBODY = { customer: 'Walk-in', supplier: 'No supplier' };
-
-export const labelOf = ({ type, isOpening }) =>
-  isOpening ? 'Opening stock' : DOCUMENT_TYPES[type].label;
-
-/** The label, for the middle of a sentence. */
-export const nounOf = document => labelOf(document).toLowerCase();
 
 export const titleOf = document =>
   document.number ?? `${labelOf(document)}, not yet numbered`;

@@ -6,7 +6,7 @@ import {
   DOCUMENT_TYPES,
 } from '@nameplate/common/documentTypes';
 import { draftOf } from '@nameplate/common/drafts';
-import { pick } from '@nameplate/common/lists';
+import { pick, totalOf } from '@nameplate/common/lists';
 import { isPositive } from '@nameplate/common/money';
 import { draftDocument } from '@nameplate/common/schemas/documents';
 import { isCount, newLine, withLines } from './lines';
@@ -31,8 +31,9 @@ export function reopen(document, sources) {
       sources,
       isOnServer: true,
       refundsCredit: isPositive(document.refund),
-      isPaidInFull:
-        isPositive(document.paid) && document.paid === document.total,
+      isPaidInFull: isPositive(document.total)
+        ? document.paid === document.total
+        : undefined,
     },
     lines.map((line, index) => newLine(document.lines[index].product, line)),
   );
@@ -62,7 +63,13 @@ export const asOpening = (draft, isOpening) => ({
   lines: draft.lines.map(line => ({ ...line, unitPrice: null })),
 });
 
-/** Fills the draft with what is left of `source`. An exchange takes only the return's credit. */
+const besideDocument = (draft, { storeId, warehouseId }) =>
+  movedTo(draft, { id: warehouseId, storeId });
+
+/**
+ * Fills the draft with what is left of `source`; an exchange takes only its return's
+ * credit. The draft goes to the source's store, but a customer returns goods to any.
+ */
 export function following(draft, source) {
   const left = source.lines
     .filter(line => line.leftQty > 0 && source.type !== 'sale_return')
@@ -75,7 +82,7 @@ export function following(draft, source) {
     );
   return withLines(
     {
-      ...draft,
+      ...(draft.type === 'sale_return' ? draft : besideDocument(draft, source)),
       ...pick(source, ['partyId', 'partyName', 'channel']),
       sourceDocumentId: source.id,
       sources: [source],
@@ -84,6 +91,12 @@ export function following(draft, source) {
     left,
   );
 }
+
+/** Whether it still lists all of the several units that its source has left. */
+export const isPrefilled = ({ sources: [source], lines }) =>
+  source?.leftQty > 1 &&
+  source.type !== 'sale_return' &&
+  source.leftQty === totalOf(lines, 'qty');
 
 /** The same goods on the same terms. Serials, counts and payments belong to the original. */
 export function copying(draft, original) {
@@ -102,5 +115,8 @@ export function copying(draft, original) {
       qty: isCount(original) ? 0 : line.qty,
     }),
   );
-  return withLines({ ...draft, ...pick(original, terms) }, lines);
+  return withLines(
+    { ...besideDocument(draft, original), ...pick(original, terms) },
+    lines,
+  );
 }

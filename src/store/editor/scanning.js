@@ -13,6 +13,7 @@ import {
 } from './serials';
 
 const taken = (draft, message) => ({ draft, tone: 'good', message });
+const doubted = (draft, message) => ({ draft, tone: 'waiting', message });
 const ignored = message => ({ tone: 'waiting', message });
 const refused = message => ({ tone: 'bad', message });
 
@@ -26,6 +27,8 @@ const NOT_IN_STOCK = {
 
 /** Why the unit cannot leave the draft's warehouse, or null if it can. */
 export function obstacleToTaking(draft, unit) {
+  if (unit.status === 'loaned' && draft.sources[0]?.type === 'loan_out')
+    return null;
   const goesBackFaulty =
     draft.type === 'purchase_return' &&
     unit.status === 'returned' &&
@@ -89,10 +92,10 @@ function scanUnit(draft, { unit, product }, session) {
   if (obstacle) return refused(`${unit.serial} ${obstacle}.`);
   const listed = addProduct(placed, product, 0);
   const slot = { key: listed.currentKey, field: 'serials' };
-  return taken(
-    addSerials(listed, slot, [unit.serial]),
-    `${product.name} · ${unit.serial}`,
-  );
+  const added = addSerials(listed, slot, [unit.serial]);
+  return isCount(draft) && unit.warehouseId !== draft.warehouseId
+    ? doubted(added, `${unit.serial} is counted, but is not booked here`)
+    : taken(added, `${product.name} · ${unit.serial}`);
 }
 
 /** A tracked product's barcode says whose serials come next, and they make its quantity. */
@@ -131,10 +134,10 @@ function scanUnknown(draft, code) {
   const field = line && fieldForNewSerial(draft, line);
   if (!field)
     return refused(`${serial} is new. Scan or add its product first.`);
-  return taken(
-    addSerials(draft, { key: line.key, field }, [serial]),
-    `${line.product.name} · ${serial}`,
-  );
+  const added = addSerials(draft, { key: line.key, field }, [serial]);
+  return isCount(draft) && !draft.isOpening
+    ? doubted(added, `${serial} is new, and is counted as ${line.product.name}`)
+    : taken(added, `${line.product.name} · ${serial}`);
 }
 
 /**

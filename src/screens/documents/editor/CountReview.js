@@ -2,53 +2,21 @@ import { indexBy } from '@nameplate/common/lists';
 import { sumOf } from '@nameplate/common/money';
 import { countOf } from '@nameplate/common/text';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet } from 'react-native';
 import { AmountRow } from '../../../components/AmountRow';
-import { Banner } from '../../../components/Banner';
 import { ButtonPair } from '../../../components/ButtonPair';
 import { Card } from '../../../components/Card';
-import { Fact, Facts } from '../../../components/Facts';
 import { Column } from '../../../components/Layout';
 import { PagedList } from '../../../components/PagedList';
-import { Pill } from '../../../components/Pill';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme';
 import { useFormat } from '../../../utils/useFormat';
-import { differenceOf, differs } from '../lines/counts';
-
-function Difference({ name, line: { qty, outcome } }) {
-  const format = useFormat();
-  return (
-    <Card title={name} aside={<Pill {...differenceOf(outcome, format)} />}>
-      <Facts>
-        <Fact label="Book" value={format.count(outcome.bookQty)} />
-        <Fact label="Counted" value={format.count(qty)} />
-        <Fact
-          wide
-          tone="bad"
-          label="Missing"
-          value={outcome.missing?.join(', ')}
-        />
-        <Fact
-          wide
-          tone="neutral"
-          label="Found"
-          value={outcome.found?.join(', ')}
-        />
-      </Facts>
-      {outcome.flags.map(({ message }) => (
-        <Banner key={message} icon={Flag}>
-          {message}
-        </Banner>
-      ))}
-    </Card>
-  );
-}
+import { differs } from '../lines/counts';
+import { DifferenceCard } from './DifferenceCard';
 
 /** What posting a count would adjust, from the server's `preview` of it. */
-export function CountReview({ toggle, draft, preview, onAccept }) {
+export function CountReview({ toggle, draft, preview, onDoubt, onAccept }) {
   const format = useFormat();
   const counted = indexBy(draft.lines, 'productId');
   const different = preview.lines.filter(line => differs(line.outcome));
@@ -78,7 +46,8 @@ export function CountReview({ toggle, draft, preview, onAccept }) {
         }}
       >
         {line => (
-          <Difference
+          <DifferenceCard
+            onDoubt={onDoubt}
             name={counted.get(line.productId)?.product.name}
             line={line}
           />

@@ -7,7 +7,13 @@ import { removeLocalDraft } from '../../../store/drafts';
 import { sizeOf } from '../standing';
 
 async function discard({ id, isOnServer }) {
-  if (isOnServer) await api.delete(`/documents/${id}`);
+  try {
+    if (isOnServer) await api.delete(`/documents/${id}`);
+  } catch (error) {
+    // Someone else may have deleted or posted the server's copy.
+    if (!['not_found', 'not_a_draft'].includes(error.code)) throw error;
+  }
+
   await removeLocalDraft(id);
 }
 

@@ -1,11 +1,10 @@
 import { DOCUMENT_TYPES, priceFieldOf } from '@nameplate/common/documentTypes';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { isCount } from '../../../store/editor/lines';
 import { useToggle } from '../../../utils/useToggle';
 import { LineList } from '../lines/LineList';
 import { DetailsCard } from './DetailsCard';
 import { DraftLine } from './DraftLine';
-import { DraftScanner } from './DraftScanner';
 import { HeadingCard } from './HeadingCard';
 import { LineSheet } from './LineSheet';
 import { LineTools } from './LineTools';
@@ -15,8 +14,7 @@ import { SerialSheet } from './SerialSheet';
 import { TotalsCard } from './TotalsCard';
 import { useScrollToRefusal } from './useScrollToRefusal';
 
-export function DraftForm({ draft, figures }) {
-  const scanning = useToggle();
+function Form({ draft, figures, scanning }) {
   const { open: openSheet, ...sheet } = useToggle();
   // The line whose sheet was last opened, and for its serials, which `field` of it.
   const [slot, setSlot] = useState({});
@@ -80,7 +78,9 @@ export function DraftForm({ draft, figures }) {
         field={slot.field}
         onScan={scanning.open}
       />
-      <DraftScanner toggle={scanning} draft={draft} total={figures.total} />
     </>
   );
 }
+
+/** It is not drawn again while the scanner covers it. */
+export const DraftForm = memo(Form, (_, next) => next.scanning.isOpen);

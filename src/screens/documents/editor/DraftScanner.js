@@ -5,8 +5,9 @@ import { useEditorStore } from '../../../store/editor';
 import { following } from '../../../store/editor/draft';
 import { applyScan } from '../../../store/editor/scanning';
 import { useSession } from '../../../store/session';
+import { nounOf } from '../../../utils/documentNames';
 import { useFormat } from '../../../utils/useFormat';
-import { nounOf, sizeOf } from '../standing';
+import { sizeOf } from '../standing';
 import { readDocument } from './loadDraft';
 
 /** The code on a receipt or an order fills an empty draft that may follow it. */

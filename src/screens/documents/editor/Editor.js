@@ -1,19 +1,25 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { useDeferredValue } from 'react';
 import { Screen } from '../../../components/Screen';
 import { useIsOnline } from '../../../store/connection';
 import { useEditor } from '../../../store/editor';
 import { isCount } from '../../../store/editor/lines';
+import { labelOf, nounOf } from '../../../utils/documentNames';
 import { useToggle } from '../../../utils/useToggle';
-import { labelOf, nounOf } from '../standing';
 import { DiscardDialog } from './DiscardDialog';
 import { DraftForm } from './DraftForm';
+import { DraftScanner } from './DraftScanner';
 import { PostingSteps } from './PostingSteps';
 import { useFigures } from './useFigures';
 import { useKeeping } from './useKeeping';
 import { usePosting } from './usePosting';
 
 export function Editor({ isNew }) {
-  const draft = useEditor(editor => editor.draft);
+  const scanning = useToggle();
+  const latest = useEditor(editor => editor.draft);
+  // A scan is confirmed first, and the document priced afterwards.
+  const deferred = useDeferredValue(latest);
+  const draft = scanning.isOpen ? deferred : latest;
   const isOnline = useIsOnline();
   const figures = useFigures(draft);
   const keeping = useKeeping(draft, figures);
@@ -44,7 +50,8 @@ export function Editor({ isNew }) {
         onPress: posting.begin,
       }}
     >
-      <DraftForm draft={draft} figures={figures} />
+      <DraftForm draft={draft} figures={figures} scanning={scanning} />
+      <DraftScanner toggle={scanning} draft={latest} total={figures.total} />
       <PostingSteps draft={draft} figures={figures} posting={posting} />
       <DiscardDialog toggle={discarding} draft={draft} />
     </Screen>

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { Screen } from '../../../components/Screen';
 import { Loaded } from '../../../components/States';
 import { EditorContext, createEditor } from '../../../store/editor';
+import { nounOf } from '../../../utils/documentNames';
 import { useFormat } from '../../../utils/useFormat';
-import { nounOf } from '../standing';
 import { Editor } from './Editor';
 import { loadDraft } from './loadDraft';
 

@@ -11,7 +11,8 @@ import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { ProductPicker } from '../../../components/pickers/ProductPicker';
 import { useEdit } from '../../../store/editor';
-import { addProduct, isCount } from '../../../store/editor/lines';
+import { isPrefilled } from '../../../store/editor/draft';
+import { addProduct, isCount, withLines } from '../../../store/editor/lines';
 import { isBundling } from '../../../store/editor/serials';
 import { space } from '../../../theme';
 import { showError } from '../../../utils/toast';
@@ -70,6 +71,13 @@ export function LineTools({ draft, onScan }) {
         <Text variant="note" align="center" style={styles.hint}>
           {HINTS[draft.type] ?? USUAL_HINT}
         </Text>
+      )}
+      {isPrefilled(draft) && (
+        <Button
+          kind="link"
+          label="Only some? Start with no lines"
+          onPress={() => edit(withLines, [])}
+        />
       )}
       <ProductPicker
         toggle={picking}

@@ -3,22 +3,27 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { Banner } from '../../../components/Banner';
-import { useDrafts } from '../../../store/drafts';
+import { removeLocalDraft, useDrafts } from '../../../store/drafts';
 import { useEditor } from '../../../store/editor';
 
 /** A refusal that names a line or a field is shown there instead. */
 function Refusal({ id }) {
   const navigation = useNavigation();
   const refusal = useEditor(editor => editor.refusal);
-  if (!refusal || refusal.line || refusal.field) return null;
+  const namesField = refusal?.field && refusal.field !== 'lines';
+  if (!refusal || refusal.line || namesField) return null;
+
+  function openPosted() {
+    removeLocalDraft(id);
+    navigation.replace('Document', { id });
+  }
+
   const isPosted = refusal.code === 'not_a_draft';
   return (
     <Banner
       icon={CircleAlert}
       tone="bad"
-      onPress={
-        isPosted ? () => navigation.replace('Document', { id }) : undefined
-      }
+      onPress={isPosted ? openPosted : undefined}
     >
       {refusal.message}
       {isPosted && ' Tap to open it.'}

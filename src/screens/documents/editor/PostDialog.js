@@ -9,9 +9,10 @@ import { AmountRow } from '../../../components/AmountRow';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { Column, Row } from '../../../components/Layout';
+import { labelOf, nounOf } from '../../../utils/documentNames';
 import { useFormat } from '../../../utils/useFormat';
 import { SumRow } from '../lines/SumRow';
-import { dueLabelOf, labelOf, nounOf, sizeOf } from '../standing';
+import { dueLabelOf, sizeOf } from '../standing';
 import { useDocumentPdf } from '../useDocumentPdf';
 
 function Sums({ draft, figures }) {

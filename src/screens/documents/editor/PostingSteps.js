@@ -43,6 +43,7 @@ export function PostingSteps({ draft, figures, posting }) {
           toggle={reviewing}
           draft={draft}
           preview={posting.review.data}
+          onDoubt={posting.stop}
           onAccept={() => posting.setStep('confirm')}
         />
       )}

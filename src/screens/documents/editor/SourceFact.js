@@ -5,11 +5,11 @@ import { useList } from '../../../api/queries';
 import { SearchSheet } from '../../../components/pickers/SearchSheet';
 import { useEdit } from '../../../store/editor';
 import { following } from '../../../store/editor/draft';
+import { nounOf } from '../../../utils/documentNames';
 import { showError } from '../../../utils/toast';
 import { useFormat } from '../../../utils/useFormat';
 import { useSearch } from '../../../utils/useSearch';
 import { useToggle } from '../../../utils/useToggle';
-import { nounOf } from '../standing';
 import { HeadingFact } from './HeadingFact';
 import { readDocument } from './loadDraft';
 

@@ -32,19 +32,13 @@ export const addLines = (draft, lines) =>
     return changeLine(addSerials(after, slot, serials), slot.key, { faulty });
   }, draft);
 
-/** Where the `earlier` document was, except that a return is made where the user now is. */
+/** The store that the user has chosen. For someone on all stores, that of an `earlier` document, or the first. */
 function placeOf(start, earlier) {
   const { stores, warehouses, storeId: chosenId } = useSession.getState();
-  const storeId =
-    start.storeId ??
-    (start.type === 'sale_return' ? chosenId : null) ??
-    earlier?.storeId ??
-    chosenId ??
-    (stores.find(store => store.isActive) ?? stores[0]).id;
+  const first = stores.find(store => store.isActive) ?? stores[0];
+  const storeId = start.storeId ?? chosenId ?? earlier?.storeId ?? first.id;
   const own = warehouses.filter(warehouse => warehouse.storeId === storeId);
-  const usable = start.type === 'sale_return' ? own : warehouses;
-  const { id } =
-    usable.find(other => other.id === earlier?.warehouseId) ?? own[0];
+  const { id } = own.find(other => other.id === earlier?.warehouseId) ?? own[0];
   return { storeId, warehouseId: start.warehouseId ?? id };
 }
 
@@ -75,12 +69,17 @@ async function begin(start, today) {
 async function readDraft(id) {
   const document = await readDocument(id);
   const sources = document.sources.map(source => readDocument(source.id));
-  return reopen(document, await Promise.all(sources));
+  return {
+    draft: reopen(document, await Promise.all(sources)),
+    refusal: document.number && {
+      code: 'not_a_draft',
+      message: `This has been posted as ${document.number}.`,
+    },
+  };
 }
 
 /** Answers `{ draft, refusal? }`. This phone's copy of a draft is newer than the server's. */
 export async function loadDraft({ id, start }, today) {
-  if (!id) return { draft: await begin(start, today) };
-  const entry = entryOf(id);
-  return entry ?? { draft: await readDraft(id) };
+  if (id) return entryOf(id) ?? readDraft(id);
+  return { draft: await begin(start, today) };
 }

@@ -26,7 +26,10 @@ export function useFigures(draft) {
   const freeCredit = useFreeCredit(draft);
   const enabled = useIsOnline() && needsPreview(draft);
   const { data: preview, isLoading } = useQuery({
-    queryKey: ['preview', enabled && previewRequest(draft)],
+    queryKey: [
+      `/documents/${draft.id}/preview`,
+      enabled && previewRequest(draft),
+    ],
     queryFn: () => previewOf(draft),
     enabled,
     gcTime: 0,

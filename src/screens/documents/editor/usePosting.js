@@ -45,5 +45,5 @@ export function usePosting(draft, figures) {
   }
 
   const isPreparing = review.isPending || (post.isPending && !step);
-  return { step, setStep, begin, proceed, review, post, isPreparing };
+  return { step, setStep, begin, proceed, stop, review, post, isPreparing };
 }

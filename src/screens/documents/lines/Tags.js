@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -8,11 +8,7 @@ import { useFormat } from '../../../utils/useFormat';
 const SERIALS_SHOWN = 6;
 
 export function TagRow({ children }) {
-  return (
-    <Row wrap style={styles.row}>
-      {children}
-    </Row>
-  );
+  return <View style={styles.row}>{children}</View>;
 }
 
 /** A small square button under a line. `label` is what it does, where its text does not say. */
@@ -53,7 +49,12 @@ export function SerialTags({ serials, tagOf, onShowAll }) {
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0, columnGap: 6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
   target: {
     minHeight: size.touch,
     minWidth: size.touch,

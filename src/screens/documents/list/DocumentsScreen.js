@@ -9,10 +9,10 @@ import { Sheet } from '../../../components/Sheet';
 import { Tabs } from '../../../components/Tabs';
 import { Scanner } from '../../../components/scanner/Scanner';
 import { useSession } from '../../../store/session';
+import { labelOf } from '../../../utils/documentNames';
 import { useSearch } from '../../../utils/useSearch';
 import { useToggle } from '../../../utils/useToggle';
 import { openDocument } from '../DocumentCard';
-import { labelOf } from '../standing';
 import { ActiveFilters } from './ActiveFilters';
 import { DocumentsTab } from './DocumentsTab';
 import { FilterSheet } from './FilterSheet';
@@ -71,6 +71,7 @@ export function DocumentsScreen({ navigation, route }) {
         {tab => (
           <DocumentsTab
             tab={tab}
+            adding={adding(tab)}
             isShowing={tab.key === current.key}
             filters={{ ...filters, q: search.q }}
           />

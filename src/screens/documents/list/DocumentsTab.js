@@ -7,7 +7,7 @@ import { DocumentCard } from '../DocumentCard';
 import { useLocalDocuments } from './useLocalDocuments';
 
 /** What is on this phone, then what the server has. A search with no match here looks in the other tabs. */
-export function DocumentsTab({ tab, isShowing, filters }) {
+export function DocumentsTab({ tab, isShowing, filters, adding }) {
   const storeId = useSession(session => session.storeId);
   const { party, product, ...plain } = filters;
   const params = {
@@ -31,9 +31,9 @@ export function DocumentsTab({ tab, isShowing, filters }) {
     enabled: isShowing && looksElsewhere,
   });
   const query = looksElsewhere ? elsewhere : here;
-  const stored = query.data?.filter(
-    ({ id }) => !local.some(draft => draft.id === id),
-  );
+  const isEditedHere = ({ id, number }) =>
+    !number && local.some(draft => draft.id === id);
+  const stored = query.data?.filter(document => !isEditedHere(document));
 
   return (
     <PagedList
@@ -41,6 +41,7 @@ export function DocumentsTab({ tab, isShowing, filters }) {
         ...query,
         data: local.length > 0 ? [...local, ...(stored ?? [])] : stored,
       }}
+      keyOf={({ id, number }) => number ?? id}
       isFiltered={Object.values(filters).some(Boolean)}
       header={
         looksElsewhere && stored?.length > 0 ? (
@@ -51,8 +52,9 @@ export function DocumentsTab({ tab, isShowing, filters }) {
       }
       empty={{
         icon: FilePlus,
-        title: `No ${tab.noun} yet`,
-        message: `${tab.about} Tap + to make one.`,
+        title: `No ${tab.noun.replace(/y$/, 'ie')}s yet`,
+        message: tab.about,
+        action: { kind: 'outline', ...adding },
       }}
     >
       {document => <DocumentCard document={document} />}

@@ -1,5 +1,5 @@
 import { DOCUMENT_TYPES, typesOpenTo } from '@nameplate/common/documentTypes';
-import { nounOf } from '../standing';
+import { nounOf } from '../../../utils/documentNames';
 
 const TABS = [
   {

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { ListRow, RowCard } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
 import { SectionTitle } from '../../../components/SectionTitle';
+import { labelOf } from '../../../utils/documentNames';
 import { useFormat } from '../../../utils/useFormat';
 import { openDocument } from '../DocumentCard';
-import { labelOf, statusOf, titleOf } from '../standing';
+import { statusOf, titleOf } from '../standing';
 
 /** Links to the documents before or after this one. */
 export function Chain({ title, documents }) {

@@ -7,7 +7,7 @@ import { useSave } from '../../../api/useSave';
 import { Dialog } from '../../../components/Dialog';
 import { TextField } from '../../../components/forms/fields';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
-import { labelOf, nounOf } from '../standing';
+import { labelOf, nounOf } from '../../../utils/documentNames';
 
 export function VoidDialog({ toggle, document }) {
   const navigation = useNavigation();
