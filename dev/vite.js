@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import babel from '@rolldown/plugin-babel';
 import react from '@vitejs/plugin-react';
-import { transformWithOxc } from 'vite';
+import { createLogger, transformWithOxc } from 'vite';
 
 const path = relative => fileURLToPath(new URL(relative, import.meta.url));
 
@@ -32,12 +32,24 @@ const jsxInJs = {
   },
 };
 
+// Closing a page cuts its live socket, which the proxy would report with a stack.
+function quietLogger() {
+  const logger = createLogger('warn');
+  const report = logger.error;
+  logger.error = (message, options) => {
+    if (!/ws proxy.*(ECONNRESET|EPIPE|ended by the other party)/s.test(message))
+      report(message, options);
+  };
+  return logger;
+}
+
 /** Vite's settings for the browser preview. All but the preview's own files go to the server. */
 export const previewConfig = ({ port, serverUrl }) => ({
   configFile: false,
   root: path('preview'),
   cacheDir: path('../.dev/vite'),
   logLevel: 'warn',
+  customLogger: quietLogger(),
   plugins: [jsxInJs, react(), worklets()],
   define: {
     global: 'globalThis',

@@ -2,18 +2,25 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { Linking } from 'react-native';
-import { camera } from './camera';
+import { Viewfinder } from './Viewfinder';
 import { network } from './network';
+import { requestCamera, requestSpeech } from './permissions';
+import { pickPhoto, takePhoto } from './photos';
 import { share } from './share';
-import { speech } from './speech';
+import { listen } from './speech';
 
 /** What a phone can do. docs/phone.md describes each part, and how to add `billing`. */
 export const device = {
   server: { url: SERVER_URL },
   storage: createAsyncStorage('nameplate'),
   network,
-  camera,
-  speech,
+  camera: {
+    requestPermission: requestCamera,
+    Viewfinder,
+    takePhoto,
+    pickPhoto,
+  },
+  speech: { requestPermission: requestSpeech, listen },
   share,
   clipboard: { copy: async text => Clipboard.setString(text) },
   links: {

@@ -3,20 +3,18 @@ import Share from 'react-native-share';
 
 const openSheet = content => Share.open({ ...content, failOnCancel: false });
 
-function sharePdf({ name, base64 }) {
-  // The library writes a file of this name, and on Android adds the extension itself.
-  const fileName = name.replace(/[/\\:]/g, '-');
-  return openSheet({
+const sharePdf = ({ name, base64 }) =>
+  openSheet({
     url: `data:application/pdf;base64,${base64}`,
     type: 'application/pdf',
+    // On Android the library adds the extension itself.
     filename: Platform.select({
-      ios: fileName,
-      android: fileName.replace(/\.pdf$/, ''),
+      ios: name,
+      android: name.replace(/\.pdf$/, ''),
     }),
-    // Its Android file provider does not cover the external cache, which is the default.
+    // Its file provider does not cover the external cache, which is the default.
     useInternalStorage: true,
   });
-}
 
 export const share = {
   text: message => openSheet({ message }),

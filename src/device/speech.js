@@ -1,5 +1,4 @@
 import { VoiceEvent, VoiceKit, VoiceMode } from 'react-native-voicekit';
-import { requestSpeech } from './permissions';
 
 // Long enough to think of the next product.
 const PAUSE_MS = 3000;
@@ -29,19 +28,18 @@ function hear(options, onText) {
   );
 }
 
-export const speech = {
-  requestPermission: requestSpeech,
-
-  // Tries the on-device model first. Asking the library whether there is one would
-  // crash an Android phone that has no on-device recogniser.
-  listen({ language: locale, onText, onEnd }) {
-    let isStopped = false;
-    hear({ locale, useOnDeviceRecognizer: true }, onText)
-      .catch(() => isStopped || hear({ locale }, onText))
-      .then(() => onEnd(), onEnd);
-    return () => {
-      isStopped = true;
-      VoiceKit.stopListening();
-    };
-  },
-};
+/**
+ * Tries the on-device model first. Asking the library whether there is one would
+ * crash an Android phone that has no on-device recogniser.
+ */
+export function listen({ language: locale, onText, onEnd }) {
+  let isOver = false;
+  hear({ locale, useOnDeviceRecognizer: true }, onText)
+    .catch(() => isOver || hear({ locale }, onText))
+    .finally(() => (isOver = true))
+    .then(() => onEnd(), onEnd);
+  return () => {
+    if (!isOver) VoiceKit.stopListening();
+    isOver = true;
+  };
+}

@@ -1,6 +1,4 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { Viewfinder } from './Viewfinder';
-import { requestCamera } from './permissions';
 
 const LONGEST_SIDE = 2400;
 
@@ -27,9 +25,5 @@ async function photoFrom(launch) {
   return { uri, file: { uri, type, name: fileName } };
 }
 
-export const camera = {
-  requestPermission: requestCamera,
-  Viewfinder,
-  takePhoto: () => photoFrom(launchCamera),
-  pickPhoto: () => photoFrom(launchImageLibrary),
-};
+export const takePhoto = () => photoFrom(launchCamera);
+export const pickPhoto = () => photoFrom(launchImageLibrary);
