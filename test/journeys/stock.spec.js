@@ -1,3 +1,4 @@
+import { addJob, schedule, takeStep } from '../support/jobs.js';
 import { line } from '../support/shop.js';
 import { openStockedShop } from '../support/stockedShop.js';
 import { post } from './support/editor.js';
@@ -11,6 +12,9 @@ test('a unit is found by part of its serial, corrected, followed to its owner an
   const sale = await shop.sell(chen, [line(tv, ['VT65-0O41'])], {
     paid: '999',
   });
+  const job = await addJob(shop, chen, { serial: 'VT65-0O41' });
+  await schedule(shop, job);
+  await takeStep(shop, job, 'complete', { fee: '0' });
   await phone.signIn(shop);
   await phone.tap('Stock lookup');
   await phone.fill('Name, model, SKU or serial', '0o4');
@@ -18,6 +22,10 @@ test('a unit is found by part of its serial, corrected, followed to its owner an
   await phone.see('Sold byRiverside');
   await phone.see(/^Until /);
   await phone.see('Bought from Frost Trading');
+  await phone.tap(/^Repaired/);
+  await phone.seeNo('Bought from Frost Trading');
+  await phone.see(job.number);
+  await phone.tap('Back');
 
   await phone.tap('Correct a mistyped serial');
   await phone.fill('Serial on the unit', 'VT65-0041');

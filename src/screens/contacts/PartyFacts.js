@@ -8,19 +8,16 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Fact, Facts } from '../../components/Facts';
 import { Row } from '../../components/Layout';
-import { useDevice } from '../../store/device';
 import { useSession } from '../../store/session';
-import { showError } from '../../utils/toast';
+import { callPhone } from '../../utils/handOver';
 import { useFormat } from '../../utils/useFormat';
 import { BalanceFact } from './BalanceFact';
 
 function Shortcuts({ party: { id, type, phone } }) {
   const { navigate } = useNavigation();
-  const links = useDevice(device => device.links);
   const user = useSession(session => session.user);
-  const call = () => links.call(phone).catch(error => showError(error.message));
   const shortcuts = [
-    phone && { icon: Phone, label: 'Call', onPress: call },
+    phone && { icon: Phone, label: 'Call', onPress: () => callPhone(phone) },
     type === 'customer' && {
       icon: Sparkles,
       label: 'AI insight',

@@ -1,9 +1,7 @@
 import { isManager } from '@nameplate/common/roles';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRecord } from '../../api/queries';
 import { queryClient } from '../../api/queryClient';
-import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
@@ -42,7 +40,7 @@ function frameFor(party, user, navigate) {
   };
 }
 
-function Dealings({ party: { id, name, type }, canManage, navigate }) {
+function Dealings({ party: { id, name, type }, navigate }) {
   const party = { id, name };
   return (
     <>
@@ -64,16 +62,6 @@ function Dealings({ party: { id, name, type }, canManage, navigate }) {
         }
       </FirstFew>
       {type === 'customer' && <CustomerJobs customer={party} />}
-      {canManage && (
-        <Button
-          kind="link"
-          icon={BookOpen}
-          label="Enter an opening balance"
-          onPress={() =>
-            navigate('OpeningBalanceForm', { party: { ...party, type } })
-          }
-        />
-      )}
     </>
   );
 }
@@ -90,11 +78,7 @@ export function PartyScreen({ route, navigation: { navigate } }) {
         {party => (
           <Page onRefresh={() => queryClient.invalidateQueries()}>
             <PartyFacts party={party} />
-            <Dealings
-              party={party}
-              canManage={isManager(user)}
-              navigate={navigate}
-            />
+            <Dealings party={party} navigate={navigate} />
           </Page>
         )}
       </Loaded>

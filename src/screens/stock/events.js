@@ -35,8 +35,8 @@ const KINDS = {
   restocked: { icon: PackageCheck, title: 'Put back on sale' },
   scrapped: { icon: Trash, title: 'Scrapped' },
   corrected: { icon: Pencil, title: 'Serial corrected' },
-  install: { icon: Plug, title: 'Installed', job: 'Installation' },
-  repair: { icon: Wrench, title: 'Repaired', job: 'Repair' },
+  install: { icon: Plug, title: 'Installation', done: 'Installed' },
+  repair: { icon: Wrench, title: 'Repair', done: 'Repaired' },
 };
 
 const UNFINISHED_JOBS = {
@@ -54,9 +54,9 @@ function titleOf({
   toStoreName,
   toWarehouseName,
 }) {
-  const { title, party, job } = KINDS[kind];
-  if (jobStatus in UNFINISHED_JOBS)
-    return `${job} ${UNFINISHED_JOBS[jobStatus]}`;
+  const { title, party, done } = KINDS[kind];
+  if (jobStatus === 'done') return done;
+  if (jobStatus) return `${title} ${UNFINISHED_JOBS[jobStatus]}`;
   if (kind === 'transfer' && toStoreName)
     return toStoreName === storeName
       ? `Moved to ${toWarehouseName}`
@@ -73,7 +73,7 @@ function linkOf({ jobId, documentId }) {
 export const describeEvent = event => ({
   icon: KINDS[event.kind].icon,
   title: titleOf(event),
-  detail: [event.storeName, event.documentNumber, event.note]
+  detail: [event.storeName, event.documentNumber, event.jobNumber, event.note]
     .filter(Boolean)
     .join(' · '),
   link: linkOf(event),
