@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
 import { assertBooksWhole, assertFields } from '../../support/assertions.js';
 import { pay, reverse } from '../../support/money.js';
+import { textOf } from '../../support/pdf.js';
 import { startTestServer } from '../../support/server.js';
 import { line } from '../../support/shop.js';
 import { openStockedShop } from '../../support/stockedShop.js';
@@ -98,8 +99,14 @@ test('a statement runs from its opening balance through each movement to the clo
       ['2027-03-10', 'Goods returned', '-2999.00', '-699.00'],
     ],
   );
-  const pdf = await shop.get(`${path}/pdf`, MARCH);
-  assert.equal(pdf.subarray(0, 5).toString(), '%PDF-');
+  const printed = await textOf(await shop.get(`${path}/pdf`, MARCH));
+  for (const words of [
+    'Chen Yu',
+    sale.number,
+    'Opening balance ¥500.00',
+    'Closing credit ¥699.00',
+  ])
+    assert.ok(printed.includes(words), words);
 
   const elsewhere = await shop.hire('manager', await shop.addStore());
   assertFields(await elsewhere.get(path, MARCH), {
