@@ -12,6 +12,8 @@ import {
   wholeNumber,
 } from './fields.js';
 
+export const MAX_PART_QTY = 1000;
+
 export const productStatus = z.enum(['active', 'disabled']);
 
 export const PRODUCT_DEFAULTS = {
@@ -50,7 +52,7 @@ const fields = {
   status: productStatus,
   fits: listOf(z.object({ productId: id }), 500),
   components: listOf(
-    z.object({ productId: id, qty: wholeNumber(1, 1000) }),
+    z.object({ productId: id, qty: wholeNumber(1, MAX_PART_QTY) }),
     50,
   ),
 };

@@ -66,7 +66,7 @@ export function ChoiceChips({ options, value, onChange, wrap }) {
     />
   ));
   return wrap ? (
-    <Row wrap style={styles.wrapped}>
+    <Row wrap gap={null} style={styles.wrapped}>
       {chips}
     </Row>
   ) : (
@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   scroller: { flexGrow: 0, flexShrink: 0 },
   line: { gap: space.sm },
-  wrapped: { rowGap: 0 },
+  wrapped: { columnGap: space.sm },
 });

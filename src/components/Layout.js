@@ -3,12 +3,7 @@ import { colors, space } from '../theme';
 
 /** Children from top to bottom. `gap` is a name in the theme's space; `fill` takes the room left. */
 export function Column({ gap, fill, style, ...props }) {
-  return (
-    <View
-      style={[{ gap: space[gap] }, fill && styles.fill, style]}
-      {...props}
-    />
-  );
+  return <View style={[gaps[gap], fill && styles.fill, style]} {...props} />;
 }
 
 /** Children side by side. */
@@ -25,6 +20,12 @@ export function Row({ gap = 'sm', align = 'center', wrap, style, ...props }) {
 export function Divider() {
   return <View style={styles.divider} />;
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(space).map(([name, gap]) => [name, { gap }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,10 +1,10 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -20,37 +20,30 @@ import { Text } from './Text';
 import { InSheet } from './sheetContext';
 
 const TALL = ['94%'];
+const SLIDE = { duration: 200 };
 
 const Backdrop = props => (
   <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
 );
 const Background = ({ style }) => <View style={[style, styles.background]} />;
 
-/**
- * A panel from the bottom, shown while its `toggle` is open. It is as high as its
- * content; a `tall` one fills the screen, for a PagedList.
- */
-export function Sheet({ toggle: { isOpen, close }, title, tall, children }) {
-  const modal = useRef(null);
-  const insets = useSafeAreaInsets();
-
+function useAndroidBack({ isOpen, close }) {
   useEffect(() => {
-    if (!isOpen) return undefined;
-    const sheet = modal.current;
-    Keyboard.dismiss();
-    sheet.present();
-    const back =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', () => {
-            close();
-            return true;
-          })
-        : null;
-    return () => {
-      back?.remove();
-      sheet.close();
-    };
+    if (!isOpen || Platform.OS !== 'android') return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => listener.remove();
   }, [isOpen, close]);
+}
+
+function Panel({ toggle: { isOpen, close }, title, tall, children }) {
+  const sheet = useRef(null);
+  const insets = useSafeAreaInsets();
+  useEffect(() => {
+    if (!isOpen) sheet.current.close();
+  }, [isOpen]);
 
   const content = (
     <InSheet value={true}>
@@ -72,29 +65,63 @@ export function Sheet({ toggle: { isOpen, close }, title, tall, children }) {
   );
 
   return (
-    <BottomSheetModal
-      ref={modal}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      stackBehavior="push"
-      enableDynamicSizing={!tall}
-      snapPoints={tall ? TALL : undefined}
-      topInset={insets.top}
-      keyboardBlurBehavior="restore"
-      handleComponent={null}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      onDismiss={close}
+    <View
+      aria-hidden={!isOpen}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.leaving]}
     >
-      {tall ? (
-        content
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          {content}
-        </BottomSheetScrollView>
-      )}
-    </BottomSheetModal>
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enableDynamicSizing={!tall}
+        enablePanDownToClose
+        snapPoints={tall ? TALL : undefined}
+        topInset={insets.top}
+        animationConfigs={SLIDE}
+        keyboardBlurBehavior="restore"
+        handleComponent={null}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        onClose={isOpen ? close : undefined}
+      >
+        {tall ? (
+          content
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {content}
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </View>
+  );
+}
+
+/**
+ * A panel from the bottom, shown while its `toggle` is open. It is as high as its
+ * content; a `tall` one fills the screen, for a PagedList.
+ */
+export function Sheet(props) {
+  const { isOpen } = props.toggle;
+  // The library ignores a close or an open that comes mid-slide. So each opening
+  // gets a panel of its own, which is taken away once it has had time to leave.
+  const [panelKey, setPanelKey] = useState(0);
+  useAndroidBack(props.toggle);
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      setPanelKey(key => key + 1);
+      return undefined;
+    }
+    const timer = setTimeout(() => setPanelKey(0), SLIDE.duration);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
+
+  if (!panelKey) return null;
+  return (
+    <Portal>
+      <Panel key={panelKey} {...props} />
+    </Portal>
   );
 }
 
@@ -104,6 +131,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.large,
     backgroundColor: colors.page,
   },
+  leaving: { pointerEvents: 'none' },
   tall: { flex: 1 },
   heading: { paddingLeft: space.lg, padding: space.sm },
   body: { padding: space.lg, paddingTop: space.xs, gap: space.md },

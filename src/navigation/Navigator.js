@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { authScreens } from '../screens/auth';
@@ -13,7 +13,7 @@ export function Navigator() {
   return (
     <NavigationContainer documentTitle={{ enabled: false }}>
       {isSignedIn && <WhileSignedIn />}
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {Object.entries(isSignedIn ? screens : authScreens).map(
             ([name, component]) => (
@@ -26,7 +26,7 @@ export function Navigator() {
             ),
           )}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </PortalProvider>
     </NavigationContainer>
   );
 }

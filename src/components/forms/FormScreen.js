@@ -1,8 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import PencilOff from 'lucide-react-native/icons/pencil-off';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { useSave } from '../../api/useSave';
-import { Dialog } from '../Dialog';
+import { DiscardGuard } from '../DiscardGuard';
 import { Page } from '../Page';
 import { Screen } from '../Screen';
 
@@ -21,12 +20,8 @@ export function FormScreen({
 }) {
   const navigation = useNavigation();
   const { mutate, data, isPending, isSuccess } = useSave(save, { form, done });
-  const [leaving, setLeaving] = useState(null);
-  usePreventRemove(form.formState.isDirty && !isSuccess, event =>
-    setLeaving(event.data.action),
-  );
 
-  // In an effect, so that the guard above has been lifted by then.
+  // In an effect, so that the guard has been lifted by then.
   const finish = useEffectEvent(() =>
     onSaved ? onSaved(data) : navigation.goBack(),
   );
@@ -45,18 +40,7 @@ export function FormScreen({
       }}
     >
       <Page>{children}</Page>
-      <Dialog
-        toggle={{ isOpen: Boolean(leaving), close: () => setLeaving(null) }}
-        icon={PencilOff}
-        tone="waiting"
-        title="Discard your changes?"
-        message="What you typed has not been saved."
-        secondary={{ label: 'Keep editing' }}
-        primary={{
-          label: 'Discard',
-          onPress: () => navigation.dispatch(leaving),
-        }}
-      />
+      <DiscardGuard isOn={form.formState.isDirty && !isSuccess} />
     </Screen>
   );
 }

@@ -25,6 +25,7 @@ export function SwitchRow({ label, hint, error, value, onChange, disabled }) {
         value={value}
         onValueChange={onChange}
         disabled={disabled}
+        style={disabled && styles.disabled}
         trackColor={{ false: colors.outline, true: colors.navy }}
         thumbColor={colors.white}
         activeThumbColor={colors.white}
@@ -34,5 +35,6 @@ export function SwitchRow({ label, hint, error, value, onChange, disabled }) {
 }
 
 const styles = StyleSheet.create({
+  disabled: { opacity: 0.45 },
   label: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
 });
