@@ -18,6 +18,9 @@ export const useSave = (write, { done, form, onSuccess, onError } = {}) =>
     onError(error) {
       if (form && error.field in form.getValues())
         form.setError(error.field, { message: error.message });
+      // The note on the allowance then offers the Pro plan.
+      if (error.code === 'quota_exceeded')
+        queryClient.invalidateQueries({ queryKey: ['/ai/allowance'] });
       showError(error.message);
       onError?.(error);
     },
