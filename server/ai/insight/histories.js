@@ -29,6 +29,7 @@ async function addMissingProducts({ db }, products, lines) {
   const ids = unique(lines.map(line => line.productId)).filter(
     id => !products.has(id),
   );
+  if (ids.length === 0) return;
   const missing = await db.rows(sql`
     select p.id, p.name, p.category, p.brand, p.price::float, p.is_accessory,
       p.warranty_months, life.years as own_years,

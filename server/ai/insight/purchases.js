@@ -1,19 +1,25 @@
-import { groupBy, unique } from '@nameplate/common/lists';
-import { median, pairs, sort, sum } from 'd3-array';
+import { groupBy } from '@nameplate/common/lists';
+import { median, pairs, sum } from 'd3-array';
+
+const breadthOf = lines =>
+  lines.length === 1
+    ? 1
+    : new Set(
+        lines.map(({ product }) => `${product.category}\n${product.brand}`),
+      ).size;
 
 /** One customer's lines as the models take them: a purchase for each day, oldest first. */
 export const purchasesOf = lines =>
-  sort(
-    groupBy(lines, line => line.day),
-    ([day]) => day,
-  ).map(([day, ofDay]) => ({
-    day,
-    amount: sum(ofDay, line => line.spent),
-    breadth: unique(
-      ofDay.map(({ product }) => `${product.category}\n${product.brand}`),
-    ).length,
-  }));
+  [...groupBy(lines, line => line.day).values()]
+    .map(ofDay => ({
+      day: ofDay[0].day,
+      amount: sum(ofDay, line => line.spent),
+      breadth: breadthOf(ofDay),
+    }))
+    .sort((a, b) => a.day - b.day);
 
 /** The median days between purchases, or null for a single one. */
-export const gapOf = purchases =>
-  median(pairs(purchases, (earlier, later) => later.day - earlier.day)) ?? null;
+export function gapOf(purchases) {
+  const gaps = pairs(purchases, (earlier, later) => later.day - earlier.day);
+  return gaps.length > 1 ? median(gaps) : (gaps[0] ?? null);
+}

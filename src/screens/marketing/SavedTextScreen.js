@@ -18,7 +18,7 @@ import { useSession } from '../../store/session';
 import { copyText, shareText } from '../../utils/handOver';
 import { useFormat } from '../../utils/useFormat';
 import { useToggle } from '../../utils/useToggle';
-import { DeleteDialog } from '../insight/DeleteDialog';
+import { DeleteDialog } from '../../components/DeleteDialog';
 
 export function SavedTextScreen({ navigation: { push }, route }) {
   const format = useFormat();

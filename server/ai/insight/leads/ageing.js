@@ -8,6 +8,7 @@ import { accessoryFor, anotherLike, popularAndMissing } from './wants.js';
 const REPLACE_AT_SHARE_OF_LIFE = 0.9;
 const UPGRADE_AT_SHARE_OF_LIFE = 0.6;
 const WARRANTY_NOTICE_DAYS = 30;
+const SLACK_DAYS = 5;
 
 /** Only the newest of each kind counts: it is taken to have replaced the others. */
 export const ageLeads = ({ owned, today }) =>
@@ -42,9 +43,11 @@ export const repairLeads = ({ lines, repairs, owned, today }) =>
 function warrantyEndingSoon({ deliveryDay, product }, today) {
   const months = product.warrantyMonths;
   // Calendar arithmetic is slow, so a rough sum rules out most lines first.
-  const roughEnd = deliveryDay + (months * DAYS_A_YEAR) / 12;
-  if (months === 0 || Math.abs(roughEnd - today) > 2 * WARRANTY_NOTICE_DAYS)
-    return null;
+  const roughlyLeft = deliveryDay + (months * DAYS_A_YEAR) / 12 - today;
+  const isNear =
+    roughlyLeft > -SLACK_DAYS &&
+    roughlyLeft < WARRANTY_NOTICE_DAYS + SLACK_DAYS;
+  if (months === 0 || !isNear) return null;
   const endsOn = addMonths(dateOf(deliveryDay), months);
   const daysLeft = dayOf(endsOn) - today;
   return daysLeft >= 0 && daysLeft <= WARRANTY_NOTICE_DAYS ? endsOn : null;

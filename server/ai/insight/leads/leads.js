@@ -27,10 +27,20 @@ const TAKE_UP = {
   warranty: 0.08,
 };
 
-export function findLeads(history, setting) {
-  const owned = appliancesByKind(history.lines);
-  const { lines, purchases, repairs } = history;
-  const customer = { lines, purchases, repairs, owned, ...setting };
+export function findLeads(
+  { lines, purchases, repairs },
+  { habits, standing, today },
+) {
+  const owned = appliancesByKind(lines);
+  const customer = {
+    lines,
+    purchases,
+    repairs,
+    owned,
+    habits,
+    standing,
+    today,
+  };
   return FINDERS.flatMap(find => find(customer));
 }
 

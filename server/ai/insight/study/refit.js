@@ -9,8 +9,8 @@ import { fitModel } from '../model/model.js';
 import { learnHabits } from './habits.js';
 import { eventsSince, insertProfiles, lockOf } from './profiles.js';
 
-const SAMPLE_SIZE = 10_000;
-const BATCH_SIZE = 1_000;
+const SAMPLE_SIZE = 5_000;
+const BATCH_SIZE = 200;
 
 async function learn(read, customerIds, today) {
   const stride = Math.ceil(customerIds.length / SAMPLE_SIZE);
@@ -24,16 +24,13 @@ async function learn(read, customerIds, today) {
   };
 }
 
-/** Each batch is read while the one before it is worked out and written. */
-async function inBatches(customerIds, read, write) {
-  const batchAt = start => read(customerIds.slice(start, start + BATCH_SIZE));
-  let histories = await batchAt(0);
-  for (let start = 0; start < customerIds.length; start += BATCH_SIZE) {
-    [histories] = await Promise.all([
-      batchAt(start + BATCH_SIZE),
-      write(histories),
-    ]);
+/** Two batches are under way at a time, so that the database and this thread both keep busy. */
+function inBatches(ids, work) {
+  let next = 0;
+  async function lane() {
+    while (next < ids.length) await work(ids.slice(next, (next += BATCH_SIZE)));
   }
+  return Promise.all([lane(), lane()]);
 }
 
 /** Reads through `context` and writes in `transaction`, so others see the old study until it ends. */
@@ -54,13 +51,9 @@ async function remake(context, transaction, { scope, stamp }) {
   await transaction.run(
     sql`delete from customer_profiles where study_id = ${id}`,
   );
-  await inBatches(customerIds, read, histories =>
-    insertProfiles(
-      { db: transaction, today },
-      { id, findings },
-      histories,
-      events,
-    ),
+  const writer = { db: transaction, today };
+  await inBatches(customerIds, async ids =>
+    insertProfiles(writer, { id, findings }, await read(ids), events),
   );
   // The planner must know of a large study before the first request reads it.
   if (customerIds.length > SAMPLE_SIZE)

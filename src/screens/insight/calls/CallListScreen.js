@@ -49,6 +49,10 @@ export function CallListScreen({ route, navigation: { navigate, setParams } }) {
     <ScreenWithDefinitions
       title="This week’s calls"
       topics={['calls']}
+      secondary={{
+        label: 'Customer insight',
+        onPress: () => navigate('CustomerInsight', {}, { pop: true }),
+      }}
       toolbar={
         <ChoiceChips
           options={FILTERS}
@@ -68,10 +72,6 @@ export function CallListScreen({ route, navigation: { navigate, setParams } }) {
             : 'Nobody to call this week',
           message:
             'Customers appear here as their appliances age, warranties end and refills fall due.',
-          action: {
-            label: 'See your customers',
-            onPress: () => navigate('Segment', { rules: {} }),
-          },
         }}
       >
         {suggestion => <CallCard suggestion={suggestion} storeId={storeId} />}

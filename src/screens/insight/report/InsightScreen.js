@@ -15,7 +15,7 @@ import { AllowanceNote } from '../../../components/ai/AllowanceNote';
 import { useSession } from '../../../store/session';
 import { useFormat } from '../../../utils/useFormat';
 import { useToggle } from '../../../utils/useToggle';
-import { DeleteDialog } from '../DeleteDialog';
+import { DeleteDialog } from '../../../components/DeleteDialog';
 import { ScreenWithDefinitions } from '../ScreenWithDefinitions';
 import { useSuggestionSteps } from '../calls/useSuggestionSteps';
 import { InsightReport } from './InsightReport';

@@ -9,7 +9,7 @@ import { AllowanceNote } from '../../../components/ai/AllowanceNote';
 import { useSession } from '../../../store/session';
 import { useFigures } from '../useFigures';
 import { useToggle } from '../../../utils/useToggle';
-import { DeleteDialog } from '../DeleteDialog';
+import { DeleteDialog } from '../../../components/DeleteDialog';
 import { ScreenWithDefinitions } from '../ScreenWithDefinitions';
 import { StandingPill } from '../pills';
 import { ComparisonCard } from './ComparisonCard';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { api } from '../../api/client';
-import { useSave } from '../../api/useSave';
-import { Dialog } from '../../components/Dialog';
+import { api } from '../api/client';
+import { useSave } from '../api/useSave';
+import { Dialog } from './Dialog';
 
 /** Asks, deletes the record at `path`, and leaves its screen. */
 export function DeleteDialog({ toggle, path, title }) {
