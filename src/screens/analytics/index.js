@@ -1,1 +1,3 @@
-export const analyticsScreens = {};
+import { InsightsScreen } from './dashboard/InsightsScreen';
+
+export const analyticsScreens = { Insights: InsightsScreen };

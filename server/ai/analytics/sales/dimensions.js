@@ -1,0 +1,43 @@
+import { CHANNEL_LABELS } from '@nameplate/common/documentTypes';
+import { nameFrom, sql } from '../../../db/sql.js';
+
+const record = (field, table) => ({ field, name: nameFrom(table, 'g.key') });
+
+const productLabel = (key, whenEmpty) => ({
+  field: 'productId',
+  ofProduct: key,
+  name: sql`coalesce(nullif(g.key, ''), ${whenEmpty})`,
+});
+
+/**
+ * What sales can be grouped and filtered by. Entries `e` are summed by `field`,
+ * which is a column or what `derive` makes. `ofProduct` groups those sums once
+ * more, by a column of products `p`. `name` words the key of a group `g`.
+ */
+export const DIMENSIONS = {
+  store: record('storeId', 'stores'),
+  salesperson: record('salespersonId', 'users'),
+  customer: record('partyId', 'parties'),
+  product: record('productId', 'products'),
+  category: productLabel(sql`p.category`, 'No category'),
+  brand: productLabel(sql`p.brand`, 'No brand'),
+  channel: {
+    field: 'channel',
+    name: sql`${JSON.stringify(CHANNEL_LABELS)}::jsonb ->> g.key`,
+  },
+  weekday: {
+    field: 'weekday',
+    derive: () => sql`extract(isodow from e.date)::int`,
+    // Counted from a Sunday.
+    name: sql`to_char(date '2000-01-02' + g.key, 'FMDay')`,
+  },
+  // The index of the last of the `starts` that the date has reached.
+  part: {
+    field: 'part',
+    derive: ({ starts }) => sql`width_bucket(e.date, ${starts}::date[]) - 1`,
+    name: sql`''`,
+  },
+};
+
+export const isAboutGoods = dimension =>
+  DIMENSIONS[dimension]?.field === 'productId';

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListRow, RowCard } from '../../components/ListRow';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useFigure } from './useFigure';
+
+export function BestSellers({ title = 'Best sellers', products }) {
+  const { push } = useNavigation();
+  const figure = useFigure();
+  if (products.length === 0) return null;
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      <RowCard>
+        {products.map(({ key, name, sales, units }) => (
+          <ListRow
+            key={key}
+            title={name}
+            note={`${figure('units', units.now)} sold, against ${figure('units', units.before)} before`}
+            value={figure('sales', sales.now)}
+            onPress={() => push('Product', { id: key })}
+          />
+        ))}
+      </RowCard>
+    </>
+  );
+}

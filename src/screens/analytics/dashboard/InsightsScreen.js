@@ -1,0 +1,56 @@
+import { periodNamed } from '@nameplate/common/periods';
+import { useIsFocused } from '@react-navigation/native';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useRecord } from '../../../api/queries';
+import { Column, Row } from '../../../components/Layout';
+import { Page } from '../../../components/Page';
+import { PeriodPicker } from '../../../components/PeriodPicker';
+import { Screen } from '../../../components/Screen';
+import { Loaded } from '../../../components/States';
+import { StoreSwitcher } from '../../../components/StoreSwitcher';
+import { useSession } from '../../../store/session';
+import { useFormat } from '../../../utils/useFormat';
+import { QuickCard } from '../../home/QuickCard';
+import { Dashboard } from './Dashboard';
+
+export function InsightsScreen({ navigation: { navigate } }) {
+  const format = useFormat();
+  const storeId = useSession(session => session.storeId);
+  const [period, setPeriod] = useState(() =>
+    periodNamed('last30Days', format.today()),
+  );
+  // Every posting reloads it, so it rests while another screen is in front.
+  const query = useRecord(
+    '/ai/dashboard',
+    { storeId, ...period },
+    { enabled: useIsFocused() },
+  );
+
+  return (
+    <Screen title="AI insights">
+      <Page onRefresh={query.refetch}>
+        <Row align="stretch">
+          <QuickCard
+            label="Customer insight"
+            icon={Users}
+            onPress={() => navigate('CustomerInsight')}
+          />
+          <QuickCard
+            label="Worth a call"
+            icon={PhoneCall}
+            onPress={() => navigate('CallList')}
+          />
+        </Row>
+        <Column gap="xs">
+          <StoreSwitcher />
+          <PeriodPicker value={period} onChange={setPeriod} />
+        </Column>
+        <Loaded query={query}>
+          {dashboard => <Dashboard dashboard={dashboard} />}
+        </Loaded>
+      </Page>
+    </Screen>
+  );
+}
