@@ -53,8 +53,6 @@ const ignore = () => {};
 
 async function inTransaction(pool, work) {
   const client = await pool.connect();
-  // A cut connection also fails the running query, which is where it is reported.
-  client.on('error', ignore);
   let hasEnded = false;
   // Work that outlives a failed sibling must not run outside the transaction.
   const send = query =>
@@ -74,7 +72,6 @@ async function inTransaction(pool, work) {
     await client.query('rollback').catch(() => (isBroken = true));
     throw error;
   } finally {
-    client.off('error', ignore);
     client.release(isBroken);
   }
 }
@@ -92,6 +89,8 @@ export function openDatabase(connection) {
   });
   // The pool drops an idle connection that breaks, and opens another on demand.
   pool.on('error', ignore);
+  // One that breaks while in use fails its next query, which is where it is reported.
+  pool.on('connect', client => client.on('error', ignore));
 
   async function transaction(work, attempt = 1) {
     try {

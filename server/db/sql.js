@@ -51,7 +51,13 @@ export function insertAll(table, records, shape, shared) {
     select ${join(Object.values(shared))}, given.* from ${tableOf(records, shape)}`;
 }
 
-export const containing = text => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+const literally = text => text.replace(/[\\%_]/g, '\\$&');
+
+export const containing = text => `%${literally(text)}%`;
+
+/** One or two characters are in most codes, and in no index, so they match only at the start. */
+export const partOfCode = text =>
+  text.length < 3 ? `${literally(text)}%` : containing(text);
 
 /** True where the search column holds every word of the query. */
 export const matches = (searchColumn, query) =>
