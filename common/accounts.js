@@ -7,11 +7,11 @@ export const VOUCHER_KINDS = {
   offset: { label: 'Credit used', prefix: 'CU' },
   income: { label: 'Income', prefix: 'IN' },
   expense: { label: 'Expense', prefix: 'EX' },
-  transfer: { label: 'Transfer', prefix: 'MT' },
+  transfer: { label: 'Money transfer', prefix: 'MT' },
   opening: { label: 'Opening balance', prefix: 'OP' },
 };
 
-/** Offered until a company has categories of its own. */
+/** Offered after a company's own categories. */
 export const USUAL_CATEGORIES = {
   income: ['Supplier rebate', 'Recycling', 'Interest'],
   expense: ['Rent', 'Wages', 'Utilities', 'Delivery', 'Advertising'],

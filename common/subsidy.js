@@ -45,15 +45,11 @@ export const CLAIM_STEPS = {
 };
 
 /** Whoever may take a step may also undo it. */
-export const mayTakeStep = (user, action) =>
+export const hasRoleFor = (user, action) =>
   CLAIM_STEPS[action].roles.includes(user.role);
 
-export const nextSteps = (claim, user) =>
-  Object.keys(CLAIM_STEPS).filter(
-    action =>
-      CLAIM_STEPS[action].from.includes(claim.stage) &&
-      mayTakeStep(user, action),
-  );
+export const canTakeStep = (user, action, { stage }) =>
+  hasRoleFor(user, action) && CLAIM_STEPS[action].from.includes(stage);
 
 /** The only step that can be undone. */
 export const lastStandingStep = claim =>

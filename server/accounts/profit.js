@@ -3,7 +3,7 @@ import { groupBy } from '@nameplate/common/lists';
 import { abs, compare, isZero, sumOf } from '@nameplate/common/money';
 import { splitPeriod } from '@nameplate/common/periods';
 import { listStores } from '../company/stores.js';
-import { nameFrom, sql, when } from '../db/sql.js';
+import { join, nameFrom, sql, when } from '../db/sql.js';
 import { ENTRY_FIELDS, pageOfEntries } from './causes.js';
 
 // Two figures are columns of sales_entries. The others are kinds of profit_entries.
@@ -83,14 +83,24 @@ export async function readProfit(context, period) {
   };
 }
 
+/** Each store's entries come sorted from its index, so a page merges them and sorts no whole period. */
+const latestSales = ({ storeIds }) =>
+  join(
+    storeIds.map(
+      id =>
+        sql`(select * from sales_entries where store_id = ${id} order by date desc)`,
+    ),
+    ' union all ',
+  );
+
 /** The entries that add up to one figure. */
 export function listProfitEntries(context, query) {
-  const { figure, category } = query;
+  const { figure, category, from, to } = query;
   const select = SALES_AMOUNTS[figure]
     ? sql`
       select ${ENTRY_FIELDS}, ${SALES_AMOUNTS[figure]} as amount,
         abs(e.qty) || ' × ' || ${nameFrom('products', 'e.product_id')} as detail
-      from sales_entries e where ${within(context, query)}`
+      from (${latestSales(context)}) e where e.date between ${from} and ${to}`
     : sql`
       select ${ENTRY_FIELDS}, e.amount from profit_entries e
       where ${within(context, query)} and ${FIGURE_OF_KIND} = ${figure}

@@ -84,6 +84,16 @@ const CHECKS = {
     having sum(e.amount) < 0 or sum(e.amount) <> coalesce(sum(e.amount) filter (
       where e.kind in ('claim', 'return') and c.status <> 'settled' and c.outcome is null), 0)`,
 
+  'Live claims cover only goods that are still sold': sql`
+    select c.company_id, d.number, l.seq, sum(e.amount) as share
+    from subsidy_orders c join subsidy_entries e on e.claim_id = c.id
+    join documents d on d.id = c.document_id
+    join document_lines l on l.document_id = d.id and l.seq = e.line_seq
+    where c.outcome is null or c.outcome = 'written_off'
+    group by c.id, d.id, l.document_id, l.seq
+    having sum(e.amount) <> 0 and (d.status <> 'posted' or l.qty = (
+      select sum(qty) from line_uses where source_document_id = d.id and source_seq = l.seq))`,
+
   // Opening stock and opening balances are the owner's own, so have no other side.
   'What each entry adds to a store equals its profit': sql`
     select company_id, cause_id, store_id, sum(amount) as unexplained from (

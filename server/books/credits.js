@@ -7,13 +7,15 @@ export const lockParties = (db, partyIds) =>
     sql`select from parties where id = any(${partyIds}) order by id for no key update`,
   );
 
+/** For open items under the name e. Those of one day go in the order of booking. */
+export const OLDEST_FIRST = sql`
+  order by e.opened_on, (select min(id) from party_entries where against_id = e.against_id group by against_id)`;
+
 /** Unspent credit by the document `d` that holds it, oldest first. */
 export const creditsWhere = (partyId, condition) => sql`
-  select e.against_id, e.store_id, -sum(e.amount) as amount
-  from party_entries e left join documents d on d.id = e.against_id
-  where e.party_id = ${partyId} and ${condition}
-  group by e.against_id, e.store_id having sum(e.amount) < 0
-  order by min(e.id)`;
+  select e.against_id, e.store_id, e.opened_on, -e.amount as amount
+  from open_items e left join documents d on d.id = e.against_id
+  where e.party_id = ${partyId} and e.amount < 0 and ${condition} ${OLDEST_FIRST}`;
 
 /** Credit that a party may use or take back: not the deposit on an order still open. */
 export const freeCredits = (partyId, storeId) =>

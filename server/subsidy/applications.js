@@ -1,3 +1,4 @@
+import { searchText } from '@nameplate/common/search';
 import { STAGE_LABELS, isOpenClaim } from '@nameplate/common/subsidy';
 import { announceBooks, checkActive } from '../accounts/booking.js';
 import { assignments, sql } from '../db/sql.js';
@@ -6,6 +7,13 @@ import { getDocument } from '../documents/read.js';
 import { conflict } from '../http/refusals.js';
 import { openClaim } from './claims.js';
 import { getClaim } from './queries.js';
+
+const FOUND_BY = [
+  'documentNumber',
+  'applicationRef',
+  'invoiceNumber',
+  'buyerName',
+];
 
 /** A claim changes only under its sale's lock, which returns and voids take too. */
 export async function lockClaim(context, id) {
@@ -22,18 +30,23 @@ export const wrongStage = ({ stage }) =>
 
 export async function updateClaim(context, { id, storeId }, change) {
   await context.db.run(
-    sql`update subsidy_orders set ${assignments({ id, ...change })} where id = ${id}`,
+    sql`update subsidy_orders set ${assignments(change)} where id = ${id}`,
   );
   context.announce({ topic: 'subsidy', storeIds: [storeId] });
   return getClaim(context, id);
 }
 
 /** A detail that is sent empty is cleared, and one that is not sent is kept. */
-function asStored({ vault }, application) {
+function saveApplication(context, claim, application) {
   const { idNumber, ...details } = Object.fromEntries(
     Object.entries(application).map(([field, text]) => [field, text || null]),
   );
-  return { ...details, sealedIdNumber: idNumber && vault.seal(idNumber) };
+  const saved = { ...claim, ...details };
+  return updateClaim(context, claim, {
+    ...details,
+    sealedIdNumber: idNumber && context.vault.seal(idNumber),
+    searchText: searchText(...FOUND_BY.map(field => saved[field])),
+  });
 }
 
 export async function claimOnSale(context, form) {
@@ -47,11 +60,11 @@ export async function claimOnSale(context, form) {
   await checkActive(context, [storeId]);
   const id = await openClaim(context, sale, subsidyAmount);
   announceBooks(context, [storeId]);
-  return updateClaim(context, { id, storeId }, asStored(context, application));
+  return saveApplication(context, await getClaim(context, id), application);
 }
 
 export async function changeApplication(context, id, application) {
   const claim = await lockClaim(context, id);
   if (!isOpenClaim(claim)) throw wrongStage(claim);
-  return updateClaim(context, claim, asStored(context, application));
+  return saveApplication(context, claim, application);
 }

@@ -1,5 +1,6 @@
 import { formatMoney } from '@nameplate/common/currencies';
 import { exceeds, negate, share, sumOf } from '@nameplate/common/money';
+import { searchText } from '@nameplate/common/search';
 import { eligibleLines, obstacleToClaim } from '@nameplate/common/subsidy';
 import { writeBooks } from '../books/journals.js';
 import { jsonList, jsonRecord, sql, valuesOf } from '../db/sql.js';
@@ -41,6 +42,7 @@ export async function openClaim(context, sale, amount) {
     storeId,
     documentId: sale.id,
     customerId: partyId,
+    searchText: searchText(sale.number),
     createdAt: now,
   };
   const { id } = await db.row(

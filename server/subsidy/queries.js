@@ -1,9 +1,7 @@
 import { sumOf } from '@nameplate/common/money';
 import { OPEN_STAGES } from '@nameplate/common/subsidy';
-import { codeKey } from '@nameplate/common/text';
 import { page } from '../db/paging.js';
 import {
-  containing,
   isoInstant,
   jsonList,
   matches,
@@ -48,14 +46,11 @@ const statusFilter = status =>
     ? sql`and c.status = any(${OPEN_STAGES}) and ${STAGE} <> c.status`
     : when(status, sql`and c.status = ${status} and ${STAGE} = c.status`);
 
-/** By part of the sale's number, the reference, or the customer's name or phone. */
-const searchFilter = (companyId, q = '') =>
+const searchFilter = (companyId, q) =>
   when(
     q,
-    sql`and (c.application_ref ilike ${containing(q)}
-      or c.document_id in (select id from documents where number like ${containing(codeKey(q))})
-      or c.customer_id in (
-        select id from parties where company_id = ${companyId} and ${matches(sql`search_text`, q)}))`,
+    sql`and (${matches(sql`c.search_text`, q)} or c.customer_id in (
+      select id from parties p where p.company_id = ${companyId} and ${matches(sql`p.search_text`, q)}))`,
   );
 
 export function listClaims(context, query) {

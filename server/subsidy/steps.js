@@ -2,7 +2,7 @@ import { isZero, negate } from '@nameplate/common/money';
 import {
   CLAIM_STEPS,
   lastStandingStep,
-  mayTakeStep,
+  hasRoleFor,
 } from '@nameplate/common/subsidy';
 import { accountOfStore } from '../accounts/accounts.js';
 import { book } from '../accounts/booking.js';
@@ -108,7 +108,7 @@ export async function undoStep(context, id, stepId) {
   const step = lastStandingStep(claim);
   if (step?.id !== stepId)
     throw conflict('not_latest_step', 'Only the latest step can be undone.');
-  if (!mayTakeStep(user, step.action)) throw forbidden();
+  if (!hasRoleFor(user, step.action)) throw forbidden();
   await checkSaleAllowsUndo(context, claim);
 
   await db.run(

@@ -32,10 +32,12 @@ function PickedDates({ initial, onPick }) {
   );
 }
 
-/** Chooses a `{ from, to }`. The first chip shows the dates and picks any; the rest are common periods. */
+/** Chooses a `{ from, to }`. The first chip picks any dates; the rest are common periods. */
 export function PeriodPicker({ value, onChange }) {
   const format = useFormat();
   const sheet = useToggle();
+  const common = commonPeriods(format.today());
+  const isPicked = !common.some(({ period }) => isSamePeriod(period, value));
 
   function pick(period) {
     sheet.close();
@@ -47,10 +49,12 @@ export function PeriodPicker({ value, onChange }) {
       <ChipRow>
         <Chip
           icon={CalendarDays}
-          label={formatPeriod(value)}
+          role="radio"
+          label={isPicked ? formatPeriod(value) : 'Dates'}
+          isSelected={isPicked}
           onPress={sheet.open}
         />
-        {commonPeriods(format.today()).map(({ label, period }) => (
+        {common.map(({ label, period }) => (
           <Chip
             key={label}
             role="radio"

@@ -42,7 +42,7 @@ test('a subsidy goes from its sale, through a rejection, to settlement', async (
   await phone.tap('Show the ID number');
   await phone.see(ID_NUMBER);
 
-  await takeStep('Write off', 'Not paid by the scheme');
+  await takeStep(/^Write off/, 'Not paid by the scheme');
   await phone.tap('Undo');
   await phone.tap('Undo step');
   await takeStep('Resubmit', 'Awaiting approval');

@@ -4,10 +4,10 @@ alter table subsidy_orders
   add column sealed_id_number bytea,
   add column invoice_number text,
   add column application_ref text,
-  add column old_appliance text;
+  add column old_appliance text,
+  add column search_text text collate "C" not null;
 create index on subsidy_orders (company_id, created_at, id);
 create index on subsidy_orders (company_id, status, created_at, id);
-create index on subsidy_orders (customer_id);
 
 create table subsidy_steps (
   id uuid primary key default gen_random_uuid(),

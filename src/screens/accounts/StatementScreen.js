@@ -10,12 +10,14 @@ import { useFormat } from '../../utils/useFormat';
 import { EntryList } from './EntryList';
 import { StatementSummary } from './StatementSummary';
 
+/** Starts on the last 30 days, or reaches further back to `since`. */
 export function StatementScreen({ route, navigation: { navigate } }) {
-  const { partyId } = route.params;
+  const { partyId, since } = route.params;
   const storeId = useSession(session => session.storeId);
   const format = useFormat();
+  const recent = periodNamed('last30Days', format.today());
   const [period, setPeriod] = useState(
-    periodNamed('last30Days', format.today()),
+    since < recent.from ? { ...recent, from: since } : recent,
   );
   const path = `/parties/${partyId}/statement`;
   const scope = { ...period, storeId };

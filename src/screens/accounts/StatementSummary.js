@@ -1,4 +1,5 @@
 import { statementTotals } from '@nameplate/common/accounts';
+import { formatPeriod } from '@nameplate/common/periods';
 import { capitalise } from '@nameplate/common/text';
 import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -67,7 +68,7 @@ export function StatementSummary({ statement, storeId }) {
     <Card>
       <Fact
         wide
-        label={capitalise(party.type)}
+        label={`${capitalise(party.type)}, ${formatPeriod(statement)}`}
         value={party.name}
         onPress={() => navigate('Party', { id: party.id })}
       />

@@ -1,4 +1,4 @@
-import { lastStandingStep, mayTakeStep } from '@nameplate/common/subsidy';
+import { lastStandingStep, hasRoleFor } from '@nameplate/common/subsidy';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
@@ -64,7 +64,7 @@ export function ClaimHistory({ claim }) {
   const format = useFormat();
   const [undoing, setUndoing] = useState(null);
   const mayUndo = step =>
-    step === lastStandingStep(claim) && mayTakeStep(user, step.action);
+    step === lastStandingStep(claim) && hasRoleFor(user, step.action);
   return (
     <>
       <SectionTitle>History</SectionTitle>

@@ -1,7 +1,10 @@
 import { STAGE_LABELS } from '@nameplate/common/subsidy';
+import { countOf } from '@nameplate/common/text';
 import { useNavigation } from '@react-navigation/native';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import BadgeX from 'lucide-react-native/icons/badge-x';
 import { useList, useRecord } from '../../api/queries';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Fact, Facts } from '../../components/Facts';
 import { FigureCard } from '../../components/FigureCard';
@@ -14,19 +17,26 @@ function Totals({ storeId, onStage }) {
   const format = useFormat();
   const { data: totals } = useRecord('/subsidy-orders/totals', { storeId });
   if (!totals) return null;
+  const rejected = totals.stages.find(({ stage }) => stage === 'rejected');
   return (
     <FigureCard label="The scheme still owes" amount={totals.owed}>
       <Facts>
-        {totals.stages.map(({ stage, count, amount }) => (
-          <Fact
-            key={stage}
-            label={`${STAGE_LABELS[stage]} · ${format.count(count)}`}
-            value={format.money(amount)}
-            tone={stage === 'rejected' && count > 0 && 'bad'}
-            onPress={() => onStage(stage)}
-          />
-        ))}
+        {totals.stages
+          .filter(row => row !== rejected)
+          .map(({ stage, count, amount }) => (
+            <Fact
+              key={stage}
+              label={`${STAGE_LABELS[stage]} · ${format.count(count)}`}
+              value={format.money(amount)}
+              onPress={() => onStage(stage)}
+            />
+          ))}
       </Facts>
+      {rejected.count > 0 && (
+        <Banner icon={BadgeX} tone="bad" onPress={() => onStage('rejected')}>
+          {`${countOf(rejected.count, 'rejected claim')} to decide: ${format.money(rejected.amount)}`}
+        </Banner>
+      )}
     </FigureCard>
   );
 }
@@ -53,11 +63,13 @@ function ClaimCard({ claim }) {
 /** The claims that pass a `filter`, under the totals while it lets all of them through. */
 export function ClaimList({ filter, onStage }) {
   const { status, storeId, q } = filter;
+  const claims = useList('/subsidy-orders', filter);
+  const showsAll = !status && !q && claims.data?.length > 0;
   return (
     <PagedList
-      query={useList('/subsidy-orders', filter)}
+      query={claims}
       isFiltered={Boolean(q)}
-      header={!status && !q && <Totals storeId={storeId} onStage={onStage} />}
+      header={showsAll && <Totals storeId={storeId} onStage={onStage} />}
       empty={{
         icon: BadgePercent,
         title: status ? `No ${status} claims` : 'No claims yet',

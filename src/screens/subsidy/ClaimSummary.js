@@ -30,7 +30,8 @@ function CustomerDue({ claim }) {
   );
 }
 
-export function ClaimSummary({ claim }) {
+/** The amount and the goods that it is for, with anything urgent as children between them. */
+export function ClaimSummary({ claim, children }) {
   const { navigate } = useNavigation();
   const format = useFormat();
   return (
@@ -59,6 +60,7 @@ export function ClaimSummary({ claim }) {
           )}
         </Facts>
       </FigureCard>
+      {children}
       <CustomerDue claim={claim} />
       <RowCard>
         {claim.lines.map(line => (

@@ -1,8 +1,7 @@
-import { isOpenClaim, nextSteps } from '@nameplate/common/subsidy';
+import { canTakeStep, isOpenClaim } from '@nameplate/common/subsidy';
 import { useState } from 'react';
 import { useRecord } from '../../api/queries';
 import { Button } from '../../components/Button';
-import { Row } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
@@ -11,39 +10,50 @@ import { useSession } from '../../store/session';
 import { ApplicationCard } from './ApplicationCard';
 import { ClaimHistory } from './ClaimHistory';
 import { ClaimSummary } from './ClaimSummary';
+import { Rejection } from './Rejection';
 import { StepDialog } from './StepDialog';
 import { stepLabel } from './steps';
 
-// The footer holds the step forward and its usual alternative.
 const FORWARD = ['submit', 'approve', 'settle'];
-const ALTERNATIVE = ['reject', 'bill'];
-const GIVING_UP = ['write-off', 'withdraw'];
 
 export function SubsidyScreen({ route }) {
   const user = useSession(session => session.user);
   const query = useRecord(`/subsidy-orders/${route.params.id}`);
   const claim = query.data;
   const [asked, setAsked] = useState(null);
-  const buttonsFor = actions =>
-    (claim ? nextSteps(claim, user) : [])
-      .filter(action => actions.includes(action))
-      .map(action => ({
+
+  const possible = actions =>
+    actions.filter(action => claim && canTakeStep(user, action, claim));
+  function buttonFor(actions) {
+    const [action] = possible(actions);
+    return (
+      action && {
         label: stepLabel(action, claim),
         onPress: () => setAsked(action),
-      }));
-  const waysOut = buttonsFor(GIVING_UP);
+      }
+    );
+  }
+  const withdraw = buttonFor(['withdraw']);
 
   return (
     <Screen
       title="Subsidy claim"
-      primary={buttonsFor(FORWARD)[0]}
-      secondary={buttonsFor(ALTERNATIVE)[0]}
+      primary={buttonFor(FORWARD)}
+      secondary={buttonFor(['reject'])}
     >
       <Page onRefresh={query.refetch}>
         <Loaded query={query}>
           {() => (
             <>
-              <ClaimSummary claim={claim} />
+              <ClaimSummary claim={claim}>
+                {claim.stage === 'rejected' && (
+                  <Rejection
+                    claim={claim}
+                    actions={possible(['bill', 'write-off'])}
+                    onChoose={setAsked}
+                  />
+                )}
+              </ClaimSummary>
               <ApplicationCard claim={claim} />
               <PhotoStrip
                 owner={{ claimId: claim.id }}
@@ -51,11 +61,7 @@ export function SubsidyScreen({ route }) {
                 isReadOnly={!isOpenClaim(claim)}
               />
               <ClaimHistory claim={claim} />
-              <Row>
-                {waysOut.map(button => (
-                  <Button key={button.label} fill kind="danger" {...button} />
-                ))}
-              </Row>
+              {withdraw && <Button kind="danger" {...withdraw} />}
             </>
           )}
         </Loaded>

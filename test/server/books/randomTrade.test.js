@@ -7,11 +7,12 @@ import { assertBooksWhole } from '../../support/assertions.js';
 import { startTestServer } from '../../support/server.js';
 import { line, openShop } from '../../support/shop.js';
 import { documentMoves } from './documentMoves.js';
+import { moneyMoves } from './moneyMoves.js';
 
 // Set these to search further.
-const { SEED = 'books', STEPS = 400 } = process.env;
+const { SEED = 'books', STEPS = 600 } = process.env;
 
-const MOVES = [...documentMoves];
+const MOVES = [...documentMoves, ...moneyMoves];
 
 const TABLES = [
   'documents',
@@ -25,6 +26,9 @@ const TABLES = [
   'sales_entries',
   'profit_entries',
   'subsidy_orders',
+  'subsidy_steps',
+  'vouchers',
+  'open_items',
 ];
 
 const server = await startTestServer();
@@ -90,6 +94,11 @@ test('the books are whole after every random posting and void, and a refusal cha
     'close',
     'void of purchase',
     'void of sale',
+    'receipt',
+    'refund',
+    'reversal',
+    'settle',
+    'undo',
   ];
   assert.deepEqual(
     expected.filter(kind => !happened.has(kind)),

@@ -28,7 +28,7 @@ export function OpeningBalanceFormScreen({ route }) {
   const form = useVoucherForm(partyOpeningBalance, {
     amount: '',
     isNegative: false,
-    storeId: stores[0]?.id,
+    storeId: account?.storeId ?? stores[0]?.id,
   });
   const path = party ? `/parties/${party.id}` : `/accounts/${account.id}`;
   return (

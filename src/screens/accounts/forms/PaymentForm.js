@@ -35,15 +35,13 @@ function Position({ party, open, children }) {
     <Card>
       <Facts>
         <Fact
+          wide
           label={capitalise(party.type)}
           value={party.name}
           onPress={() => navigate('Party', { id: party.id })}
         />
         <Fact label="Unpaid" value={total(open.debts)} />
-        <Fact
-          label="Free credit"
-          value={open.credits.length > 0 && total(open.credits)}
-        />
+        <Fact label="Free credit" value={total(open.credits)} />
       </Facts>
       {children}
     </Card>

@@ -1,22 +1,26 @@
-import { isZero } from '@nameplate/common/money';
+import { ZERO, isZero } from '@nameplate/common/money';
 import { useState } from 'react';
 import { useRecord } from '../../../api/queries';
 import { Dropdown } from '../../../components/Dropdown';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { FormLoader } from '../../../components/forms/FormLoader';
-import { optionsOf } from '../../../utils/options';
+import { useFormat } from '../../../utils/useFormat';
 import { PaymentForm } from './PaymentForm';
 import { useActiveStores } from './fields';
 
 /** Each store keeps its own debts, so the form starts at one where the party has a balance. */
 function AtStore({ party, start }) {
+  const format = useFormat();
   const stores = useActiveStores().stores.filter(
     store => party.sharedAcrossStores || store.id === party.storeId,
   );
-  const hasBalance = store =>
-    party.balances.some(
-      own => own.storeId === store.id && !isZero(own.balance),
-    );
+  const balanceAt = store =>
+    party.balances.find(own => own.storeId === store.id)?.balance ?? ZERO;
+  const hasBalance = store => !isZero(balanceAt(store));
+  const options = stores.map(store => ({
+    value: store.id,
+    label: `${store.name} · ${format.money(balanceAt(store))}`,
+  }));
   const [storeId, setStoreId] = useState(
     start.storeId ?? (stores.find(hasBalance) ?? stores[0])?.id,
   );
@@ -38,10 +42,10 @@ function AtStore({ party, start }) {
           documentId={start.documentId}
         >
           {stores.length > 1 && (
-            <FieldFrame label="Store">
+            <FieldFrame label="Store, and the balance there">
               <Dropdown
                 label="Store"
-                options={optionsOf(stores)}
+                options={options}
                 value={storeId}
                 onChange={setStoreId}
               />

@@ -58,7 +58,7 @@ function DebtCard({ debt: { id, name, phone, owed, credit, owedSince } }) {
     <Card
       title={name}
       aside={<AgePill since={owedSince} />}
-      onPress={() => navigate('Statement', { partyId: id })}
+      onPress={() => navigate('Statement', { partyId: id, since: owedSince })}
     >
       <Facts>
         <Fact label="Unpaid" value={ifAny(owed)} />

@@ -1,6 +1,6 @@
 import { PROFIT_FIGURES } from '@nameplate/common/accounts';
 import { isNegative, isPositive, isZero } from '@nameplate/common/money';
-import { periodNamed } from '@nameplate/common/periods';
+import { formatPeriod, periodNamed } from '@nameplate/common/periods';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useRecord } from '../../../api/queries';
@@ -8,20 +8,20 @@ import { FigureCard } from '../../../components/FigureCard';
 import { ListRow, RowCard } from '../../../components/ListRow';
 import { Page } from '../../../components/Page';
 import { PeriodPicker } from '../../../components/PeriodPicker';
-import { Pill } from '../../../components/Pill';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Loaded } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { Bars } from '../../../components/charts/Bars';
 import { useFormat } from '../../../utils/useFormat';
 
-function Headline({ report: { profit, netSales, series } }) {
+function Headline({ report: { profit, netSales, series }, period }) {
   const format = useFormat();
   const margin = [profit, netSales].every(isPositive) && (
-    <Pill tone="good" label={`${format.percent(profit / netSales)} of sales`} />
+    <Text tone="good">{format.percent(profit / netSales)} of net sales</Text>
   );
   return (
-    <FigureCard label="Profit" amount={profit} aside={margin}>
+    <FigureCard label={`Profit, ${formatPeriod(period)}`} amount={profit}>
+      {margin}
       {series.every(part => isZero(part.profit)) ? (
         <Text variant="note">
           Nothing was earned or spent. Try other dates.
@@ -102,7 +102,7 @@ export function ProfitTab({ storeId, firstPeriod }) {
       <Loaded query={query}>
         {report => (
           <>
-            <Headline report={report} />
+            <Headline report={report} period={period} />
             {report.stores.length > 1 && (
               <ByStore stores={report.stores} period={period} />
             )}
