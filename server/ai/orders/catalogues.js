@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { sql, when } from '../../db/sql.js';
 import { Catalogue } from './matching/Catalogue.js';
 
-const MOST_PRODUCTS_KEPT = 50_000;
+const MOST_PRODUCTS_KEPT = 40_000;
 const PRODUCTS_A_BREATH = 25;
 
 const kept = new LRUCache({

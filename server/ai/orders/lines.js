@@ -32,7 +32,7 @@ const toLine = ({ name, wording, qty = 1, product, confidence, closest }) => ({
  */
 export async function linesIn(message, catalogue) {
   const conversation = new Conversation(catalogue, matcherFor(catalogue));
-  for (const mention of mentionsOf(message, catalogue)) {
+  for await (const mention of mentionsOf(message, catalogue)) {
     conversation.hear(mention);
     await breathe();
   }

@@ -5,7 +5,7 @@ import { Input } from '../../components/Input';
 
 export function MessageBox({ proposal, ...input }) {
   return (
-    <Card style={proposal.isCurrent ? styles.read : styles.open}>
+    <Card style={styles.box}>
       <Input
         multiline
         autoCorrect={false}
@@ -20,7 +20,6 @@ export function MessageBox({ proposal, ...input }) {
 }
 
 const styles = StyleSheet.create({
-  open: { height: 168 },
-  read: { height: 112 },
+  box: { height: 120 },
   text: { verticalAlign: 'top' },
 });

@@ -39,7 +39,7 @@ export function UnmatchedLine({ line, proposal, onSearch }) {
         />
       </Row>
       <Row align="flex-end">
-        <Row wrap fill style={styles.choices}>
+        <Row wrap fill gap={null} style={styles.choices}>
           {closest.map(product => (
             <Chip
               key={product.id}
@@ -63,5 +63,5 @@ export function UnmatchedLine({ line, proposal, onSearch }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingBottom: space.sm },
-  choices: { rowGap: 0 },
+  choices: { columnGap: space.sm },
 });

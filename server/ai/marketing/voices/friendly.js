@@ -9,7 +9,7 @@ export const friendly = {
   warranties: [
     'It comes with {warranty}, so you’re looked after.',
     'There’s {warranty} too, for peace of mind.',
-    'And you get {warranty}.',
+    'You get {warranty} with it.',
   ],
   subsidies: [
     'Replacing an old one? It’s eligible for the trade-in subsidy, so do ask us.',
@@ -35,7 +35,7 @@ export const friendly = {
     'Come and have a look at the {name}.',
     'Let me show you the {name}.',
   ],
-  prices: ['It’s {price}.', 'This one comes to {price}.'],
+  prices: ['You can take it home for {price}.', 'This one is {price}.'],
   reassurances: [
     'No rush at all. What would you like to be surer about?',
     'It’s worth getting right. Shall we compare it with another, side by side?',

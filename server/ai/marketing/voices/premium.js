@@ -7,20 +7,20 @@ export const premium = {
     'For those who choose carefully: the {name}.',
   ],
   warranties: [
-    'It is accompanied by {warranty}.',
+    'You have the comfort of {warranty}.',
     'With it comes the assurance of {warranty}.',
     'Behind it stands {warranty}.',
   ],
   subsidies: [
-    'It is also eligible for the trade-in subsidy.',
-    'Should you be replacing an older model, it is eligible for the trade-in subsidy.',
+    'The trade-in subsidy may also apply; do ask us.',
+    'Should you be replacing an older model, this one is eligible for the trade-in subsidy.',
   ],
   extras: [
     'To complete it, consider the {accessories}.',
     'You may also wish to add the {accessories}.',
     'A natural companion to the {fits}.',
   ],
-  inStock: ['It is with us now.', 'It is ready when you are.'],
+  inStock: ['With us now, and ready for its new home.', 'Ready when you are.'],
   invitations: [
     'Discover more at {shop}.',
     'We look forward to welcoming you at {shop}.',
@@ -35,7 +35,7 @@ export const premium = {
     'I believe the {name} deserves your attention.',
     'May I introduce the {name}?',
   ],
-  prices: ['It is {price}.', 'It can be yours for {price}.'],
+  prices: ['Yours for {price}.', 'Offered at {price}.'],
   reassurances: [
     'Naturally. Something you will live with deserves a little thought. What may I clarify?',
     'There is no hurry. Would you care to look at it more closely?',

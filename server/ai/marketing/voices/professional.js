@@ -20,7 +20,7 @@ export const professional = {
     'Recommended with it, and sold separately: the {accessories}.',
     'It is compatible with the {fits}.',
   ],
-  inStock: ['It is available from stock.', 'This model is currently in stock.'],
+  inStock: ['We can supply it from stock.', 'We currently have it in stock.'],
   invitations: [
     'Contact {shop} for advice or a quotation.',
     'Our team at {shop} will be pleased to help you choose.',
@@ -35,7 +35,7 @@ export const professional = {
     'The model I would like to show you is the {name}.',
     'Let us start with the {name}.',
   ],
-  prices: ['The price is {price}.', 'It is listed at {price}.'],
+  prices: ['The price is {price}.', 'Our price is {price}.'],
   reassurances: [
     'Understood. Which points would you like to check before deciding?',
     'I can put the model and price in writing, so that you can compare properly.',

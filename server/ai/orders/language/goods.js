@@ -53,7 +53,7 @@ const kind = `
 
 const accessory = `
   cable cord lead 线 数据线 连接线 线缆
-  mount wall_mount bracket wall_bracket 挂架 支架 壁挂架
+  mount bracket 挂架 支架 壁挂架
   stand pedestal 底座
   remote remote_control 遥控器 遥控
   filter 滤芯 滤网 过滤器
@@ -107,21 +107,21 @@ const feature = `
   gas 燃气 煤气 天然气
   electric 电动
   smart 智能
-  robot robotic 机器人
+  robot robotic 机器人 扫地机 扫地机器人
   wifi wi_fi
-  big large, small, compact, quiet 静音, digital, portable 便携, 节能, 家用, 全自动`;
+  wall, big large, small, compact, quiet 静音, digital, portable 便携, 节能, 家用, 全自动`;
 
 const unit = `
   inch ins " ” ′_′ '_' 寸 英寸 吋
   l litre liter ltr 升
   kg kgs kilo kilogram 公斤 千克
   m metre meter 米
-  cuft cu_ft cu_._ft cubic_feet cubic_foot
+  cuft cu_ft cu_._ft cu_ft_. cu_._ft_. cf cubic_feet cubic_foot
   ft foot feet ' ’
   w watt 瓦
   gb g gig
   cm 厘米, mm, ml, tb, mb, kw, v volt, hz, ghz, mah, btu, rpm, lb lbs
   qt quart, mp megapixel, 匹 horsepower, ton, door 门, burner, zone, slice
-  port, channel, disc, cup, speed, way, place place_setting, 级`;
+  port, channel, disc, cup, speed, way, star, place place_setting, 级`;
 
 export const GOODS = { kind, accessory, colour, brand, edition, feature, unit };

@@ -54,7 +54,11 @@ function english(tokens, at) {
   const plain = belowHundred(tokens, at);
   const { value, length } = plain ?? multiplier(tokens, at);
   const next = tokens[at + length]?.key;
-  const rest = belowHundred(tokens, at + length + 1);
+  const link =
+    next === 'hundred' && value < 10 && tokens[at + length + 1]?.key === 'and'
+      ? 1
+      : 0;
+  const rest = belowHundred(tokens, at + length + 1 + link);
   if (plain && rest && next === 'point') {
     return {
       value: Number(`${value}.${rest.value}`),
@@ -63,11 +67,12 @@ function english(tokens, at) {
   }
   const group = ENGLISH_GROUPS.get(next);
   if (!group) return plain;
-  const tail = (group >= 100 && rest) || { value: 0, length: 0 };
-  return {
-    value: value * group + tail.value,
-    length: length + 1 + tail.length,
-  };
+  return group >= 100 && rest
+    ? {
+        value: value * group + rest.value,
+        length: length + 1 + link + rest.length,
+      }
+    : { value: value * group, length: length + 1 };
 }
 
 /** Reads both 四百七十 and, digit by digit, 四七零. */
@@ -83,6 +88,11 @@ function chinese(tokens, at) {
       digits = digits * 10 + CHINESE.get(key);
     } else break;
   }
+  const tenths =
+    tokens[at + length]?.key === '点' &&
+    CHINESE.get(tokens[at + length + 1]?.key);
+  if (length > 0 && tenths)
+    return { value: total + digits + tenths / 10, length: length + 2 };
   // A lone numeral is more often part of a word, unless something is counted.
   const isInWord =
     length === 1 &&

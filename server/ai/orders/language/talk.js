@@ -4,10 +4,10 @@
 /** These say what is meant by the products that follow them. */
 const LEADING_CUES = {
   want: `want need order ordering send take buy get give add bring deliver ship reserve book
-    grab put purchase like wanna require include ill_have can_i_have can_we_have
+    grab put purchase like wanna require include supply keep ill_have can_i_have can_we_have
     could_i_have could_we_have may_i_have well_have will_have let_me_have looking_for
-    go_with go_for dont_forget do_not_forget restock
-    要 想要 需要 买 想买 订 订购 预订 定 来 拿 发 送 下单 采购 留 带 配 补 补货 别忘了 買 訂`,
+    go_with go_for going_with decided_on settled_on chose dont_forget do_not_forget restock
+    要 想要 需要 买 想买 订 订购 预订 定 来 拿 发 送 下单 采购 留 带 配 补 补货 别忘了 开 开单 買 訂`,
   more: 'more another extra additional 再 加 再加 再来 再要 再买 再拿 再送 再发 追加 多加 多要',
   change: `make_it make_that make_them make_the make_those change actually i_mean i_meant
     correction no_wait wait_no no_sorry sorry_no should_be update increase reduce bump only_need only_want
@@ -22,18 +22,19 @@ const LEADING_CUES = {
   deny: 'no not without except no_more 不用 不是',
   insteadOf: 'instead_of rather_than in_place_of',
   ask: `do_you_have do_u_have do_you_still_have do_you_sell do_you_stock do_you_carry have_you_got
-    you_got got_any how_much price_of price_for price_on what_about how_about is_the are_the is_there
+    you_got got_any how_much price_of price_for price_on what_about how_about is_the are_the is_there does_the which whats what_is tell_me wondering interested_in
     有没有 请问 问一下 问下 看看 看一下`,
   remark: `bought purchased ordered already we_have weve_got we_also_have we_only_have we_still_have
     i_have ive_got i_had i_got we_got i_own my_old our_old the_old you_sent you_sold you_delivered
-    you_installed thanks_for thank_you_for repair fix return returning take_away haul_away recommend
-    上次 之前 去年 已经 旧 旧的 家里的 家里有 还剩 只剩 剩 库存 库存还有 修 维修 推荐 买过`,
+    you_installed thanks_for thank_you_for repair fix return returning take_away haul_away recommend love_the loving_the happy_with
+    上次 之前 去年 已经 旧 旧的 家里的 家里有 还剩 只剩 剩 库存 库存还有 修 维修 推荐 买过 买的 订的 送来的 上个月`,
 };
 
 /** These say what was meant by the product before them. */
 const TRAILING_CUES = {
   cancelled:
-    'cancelled canceled not_needed no_longer_needed 不要了 不用了 不买了 不需要了 先不要 算了 取消了 退了',
+    'cancelled canceled not_needed no_longer_needed 不要了 不买了 先不要 算了 取消了 退了',
+  declined: '不用了 不需要了',
   instead: 'instead',
   stocked:
     'in_stock left available remaining 有货 有现货 现货 有吗 还有吗 多少钱 什么价 怎么卖 怎么样',
@@ -43,9 +44,9 @@ const TRAILING_CUES = {
 };
 
 const JOINTS = {
-  stop: '. ! ? ; 。',
-  and: `, 、 & and plus also then but or as_well_as along_with
-    和 跟 与 及 以及 还有 另外 然后 外加 加上 但是 不过 或者`,
+  stop: '. ! ? ; 。 but 但是 不过',
+  and: `, 、 & and plus also then or as_well_as along_with
+    和 跟 与 及 以及 还有 另外 然后 外加 加上 或者 同 同埋`,
   with: 'with w_/',
   for: 'for fit to_fit to_go_with 适用 适用于 用于',
   times: 'x × * ✖',
@@ -65,25 +66,28 @@ const polite = `
   hi hello hey hiya dear morning good_morning good_afternoon good_evening thanks thank thx ty cheers
   yes yeah yep sure sorry oh um uh er erm hmm maybe lets too again both all model sku size colour color
   nice lovely cheap ones asap urgently urgent now
-  我 我们 你 你们 您 你好 您好 在吗 请 麻烦 帮 帮忙 给 谢谢 多谢 的 了 吧 啊 呀 呢 哦 嗯 呃 哈 啦 吗 那 这 那个 这个
+  我 我们 你 你们 您 你好 您好 在吗 请 麻烦 唔該 帮 帮忙 给 谢谢 多谢 的 了 吧 啊 呀 呢 哦 嗯 呃 哈 啦 吗 那 这 那个 这个
   那款 这款 那种 这种 那台 这台 就 也 还 先 都 想 是 好 行 对 新 新的 型号 一下 那就 就是 款`;
 
-/** Everyday words, which name no product unless the catalogue says so. */
-const chat = `
-  my our his her their its he she they him who whom whose what whats when where why how which there here
+const grammar = `
+  my our his her their its he she they him who whom whose what when where why how there here
   am be been being do does did done have had having got go going gone went come coming came make made
   dont doesnt didnt cant cannot wont isnt arent wasnt ive youre youll theyre hes shes theres should must might
   at by in on from into onto over under after before until till between near next last since during per via
   up down out off back away as if because than though while very really much many most less lot bit little
-  still yet ever never always soon later early late today tomorrow tmrw tonight yesterday afternoon evening
+  still yet ever never always soon later early late today tomorrow tmrw tonight yesterday`;
+
+/** Everyday words, which name no product unless the catalogue says so. */
+const everyday = `
+  afternoon evening
   night noon day week weekend month year hour minute min second sec moment time date holiday birthday christmas
   monday tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thur thurs fri sat sun
   january february march april june july august september october november december
   good great fine perfect awesome excellent wonderful brilliant best better bad happy glad welcome bye goodbye
   regard sincerely wish hope hoping lol haha wow btw fyi sir madam mr mrs ms miss dr mate boss guy team everyone
   know think thought say said tell told ask asked call called calling ring text message msg email mail reply
-  see saw let wait waiting check talk speak meet meeting help try keep leave find found use used using
-  love watch watching work doing getting looking thinking wondering interested possible ready free busy open close closed
+  see saw let wait waiting check talk speak meet meeting help try leave find found use used using
+  love watch watching work doing getting looking thinking interested possible ready free busy open close closed
   price cost quote quotation invoice receipt bill discount deal offer deposit payment pay paid paying cash card
   budget amount subtotal tax vat balance due money account number ref reference note description product
   delivery delivered shipping shipped sent install installed installation pickup pick collect collection warranty
@@ -100,16 +104,19 @@ const chat = `
   什么 怎么 多少 几 哪 地址 电话 手机号 手机号码 姓名 联系 联系人 收货人 微信 送货 发货 到货 送到 发到 货 安装 上门 包邮 快递
   发票 开票 定金 订金 已付 付款 转账 钱 价格 单价 金额 优惠 便宜 折扣 补贴 保修 订单 订货单 送货单 销售单 清单 序号 品名 商品
   名称 规格 单位 备注 日期 签名 问题 事 东西 天气 吃饭 辛苦 再见 快乐 早上好 下午好 晚上好 不好意思 抱歉 没问题 知道 一起 一样
-  一点 一定 一直 过来 过去 起来 很 太 挺 真 左右 以内 大概 其他 别的 这些 这样 记得 如下 以下`;
+  一定 一直 过来 过去 起来 很 太 挺 真 左右 以内 大概 其他 别的 这些 这样 记得 如下 以下`;
 
 export const TALK = {
-  chat,
+  chat: grammar + everyday,
   polite,
   ...JOINTS,
   ...LEADING_CUES,
   ...TRAILING_CUES,
 };
 
+const EVERYDAY = new Set(everyday.split(/\s+/));
+
+export const isEveryday = token => EVERYDAY.has(token?.text);
 export const isTalk = token => token.type in TALK;
 export const isLeadingCue = token => token.type in LEADING_CUES;
 export const isTrailingCue = token => token.type in TRAILING_CUES;

@@ -32,7 +32,7 @@ function atom(written, start) {
     text,
     start,
     end: start + written.length,
-    isCapitals: /^[A-Z]{5}/.test(written),
+    isCapitals: !/[a-z]/.test(written),
   };
 }
 
@@ -43,15 +43,23 @@ function atomsOf({ 0: chunk, index }) {
     const inch = { ...atom(unit, index + chunk.length - 2), key: 'inch' };
     return [atom(number, index), inch];
   }
-  if (unit && ['unit', 'counter'].includes(meaningOf(fold(unit))?.type)) {
-    return [atom(number, index), atom(unit, index + chunk.lastIndexOf(unit))];
+  if (
+    unit &&
+    (is(meaningOf(fold(unit)), 'unit', 'counter') || /^hp$/i.test(unit))
+  ) {
+    const measure = atom(unit, index + chunk.lastIndexOf(unit));
+    return [
+      atom(number, index),
+      { ...measure, isHyphenated: chunk.includes('-') },
+    ];
   }
   const isCode = /\d/.test(chunk) && !HAS_WORD.test(chunk);
   if (isCode || INITIALS.test(chunk) || !/.[-./]/.test(chunk))
     return [atom(chunk, index)];
-  return [...chunk.matchAll(PART)].map(part =>
-    atom(part[0], index + part.index),
-  );
+  return [...chunk.matchAll(PART)].map(part => ({
+    ...atom(part[0], index + part.index),
+    isHyphenated: chunk[part.index - 1] === '-',
+  }));
 }
 
 /** Makes one token of each run for which `readAt` answers `{ type, key, length }`. */
@@ -70,10 +78,34 @@ export function mergeRuns(tokens, readAt) {
   return merged;
 }
 
+function isUnitHere(tokens, at) {
+  const [number, token] = [tokens[at - 1], tokens[at]];
+  // "6-pack" is a size, where "6 packs" is a quantity.
+  if (is(token, 'counter')) return token.isHyphenated;
+  // "2 HP laptops" are not of two horsepower.
+  if (token?.key === 'hp')
+    return (
+      number.key.includes('.') ||
+      tokens
+        .slice(Math.max(0, at - 3), at + 4)
+        .some(({ key }) => key === 'aircon')
+    );
+  // Nobody says "one w" for a watt: that is a model number being spelt.
+  return (
+    is(token, 'unit') &&
+    !(/^[a-z]/.test(number.text) && /^[a-z]$/.test(token.text))
+  );
+}
+
 function sizeAt(tokens, at) {
   const [{ type, key, text }, next] = [tokens[at], tokens[at + 1]];
-  if (type === 'number' && next?.type === 'unit')
-    return { type: 'size', key, unit: next.key, length: 2 };
+  if (type === 'number' && isUnitHere(tokens, at + 1))
+    return {
+      type: 'size',
+      key,
+      unit: next.key === 'hp' ? '匹' : next.key,
+      length: 2,
+    };
   // With nothing to measure, "door" is a word and a quotation mark is a mark.
   return type === 'unit' && { type: typeOf(text), key: text, length: 1 };
 }

@@ -150,6 +150,8 @@ export class Catalogue {
       best.splice(place, 0, { product, score });
       if (best.length > limit) least = best.pop().score;
     }
-    return best.map(({ product }) => product);
+    return best
+      .filter(({ score }) => score > best[0].score / 3)
+      .map(({ product }) => product);
   }
 }

@@ -40,25 +40,31 @@ export const isModel = ({ key, terms }) =>
 const isWhole = ({ terms }) => terms.length === 1;
 const isFigure = ({ key }) => /^\d{2,}$/.test(key);
 
+/** A run of words is only guessed to be a model number, so it must agree well. */
+function isSound(relation, ours, theirs) {
+  if (!isWhole(theirs)) {
+    const hasSize = ours.terms.some(term => is(term, 'size'));
+    return (
+      relation === 'same' &&
+      (isWhole(ours) || (/^[a-z]+\d{3}/.test(ours.key) && !hasSize))
+    );
+  }
+  return (
+    relation === 'same' ||
+    relation === 'part' ||
+    (isModel(ours) && (isWhole(ours) || is(ours.terms.at(-1), 'code')))
+  );
+}
+
 function* relatedModels(said, listed) {
   const models = listed.filter(isModel);
   for (const ours of said) {
     const mayBeModel = isModel(ours) || isFigure(ours);
     for (const theirs of models) {
-      if (!mayBeModel && ours.key !== theirs.key) continue;
+      if (ours.key !== theirs.key && !(mayBeModel && isWhole(theirs))) continue;
       const relation = relationOf(ours.key, theirs.key);
-      // A run of words is only guessed to be a model number, so it must agree well.
-      const isSound =
-        (relation === 'same' &&
-          (isWhole(theirs) ||
-            isWhole(ours) ||
-            (/\d{3}/.test(ours.key) &&
-              !ours.terms.some(term => is(term, 'size'))))) ||
-        (isWhole(theirs) &&
-          (relation === 'part' ||
-            (relation === 'respelt' && is(ours.terms.at(-1), 'code')))) ||
-        (isWhole(ours) && isModel(ours) && isWhole(theirs));
-      if (relation && isSound) yield { ours, theirs, relation };
+      if (relation && isSound(relation, ours, theirs))
+        yield { ours, theirs, relation };
     }
   }
 }
@@ -91,5 +97,6 @@ export function agreementOf(said, listed) {
   for (const { ours, theirs, relation } of models)
     agree(ours, theirs, CREDIT[relation]);
 
-  return { credit, models };
+  // The 42 of a 42-inch TV is in the model number of every such TV.
+  return { credit, models: models.filter(({ ours }) => ours.key.length > 2) };
 }

@@ -3,14 +3,20 @@ import { headOf, is, kindOf } from '../language/tokens.js';
 import { describe } from './Catalogue.js';
 import { agreementOf, isModel, spellingsOf } from './agreement.js';
 
-// A Chinese word is about two characters, and names often leave adjectives out.
-const SHARES = { han: 0.5, colour: 0.4, feature: 0.4 };
+const HALF_A_WORD = 0.5;
+const ASIDE = 0.4;
 const SHORT_WORDING = 5;
 const TELLING_MODEL_LENGTH = 6;
 
 const isEdition = term => is(term, 'edition') || term.key === 'plus';
 const isLetter = term => /^[a-z]$/.test(term.key);
+const isColour = term => is(term, 'colour');
 const isAccessory = term => is(term, 'accessory');
+const isRival = (one, other) =>
+  [one, other].every(
+    term => is(term, 'number', 'size') && !isModelTerm(term),
+  ) &&
+  (!one.unit || !other.unit || one.unit === other.unit);
 const isModelTerm = term => isModel({ key: term.key, terms: [term] });
 
 /** The product's SKU and barcode as spellings, if the wording has them or their start. */
@@ -44,23 +50,34 @@ function compare(product, wording) {
 }
 
 function coverage({ wording, name, credit, unmet, unasked }, catalogue) {
+  // Names often leave out an adjective or a size, so lacking one proves little.
+  const isAside = term =>
+    is(term, 'colour', 'feature', 'polite', 'for', 'with', 'and') ||
+    (is(term, 'size') && !unasked.some(other => isRival(term, other)));
+  const shareOf = term =>
+    (is(term, 'han') ? HALF_A_WORD : 1) *
+    (isAside(term) && !credit.get(term) ? ASIDE : 1);
+
   function shareAgreed(terms) {
     let [agreed, total] = [0, 0];
     for (const term of terms) {
-      const weight = catalogue.weightOf(term.key) * (SHARES[term.type] ?? 1);
+      const weight = catalogue.weightOf(term.key) * shareOf(term);
       agreed += weight * (credit.get(term) ?? 0);
       total += weight;
     }
     return agreed / total;
   }
   const said = shareAgreed(wording.terms);
-  const allSaid =
-    said > 0.5 && unmet.every(term => is(term, 'colour', 'feature'));
+  const allSaid = said > 0.5 && unmet.every(isAside);
   // A name of one word is in many wordings that mean something else.
   const named = name.length > 1 ? shareAgreed(name) : said;
   return {
     said,
     allSaid,
+    muchSaid: Math.min(
+      1,
+      (wording.terms.length - unmet.length) / SHORT_WORDING,
+    ),
     named: allSaid ? 1 : named,
     allNamed: unasked.length === 0 && (name.length > 1 || allSaid),
   };
@@ -82,7 +99,10 @@ function modelEvidence(
     );
   const isExact = term => credit.get(term) === 1;
   const isOwnCode = term =>
-    is(term, 'word') && term.isCapitals && catalogue.holdersOf(term.key) === 1;
+    is(term, 'word') &&
+    term.isCapitals &&
+    term.key.length > 4 &&
+    catalogue.holdersOf(term.key) === 1;
 
   const head = headOf(name);
   const [longest] = [...head, ...name.slice(-1), ...details]
@@ -97,6 +117,7 @@ function modelEvidence(
     wholeModel: isExact(longest),
     letterModel: name.filter(isOwnCode).some(isExact),
     variantModel,
+    variantInColour: variantModel && name.filter(isColour).some(isExact),
     siblingModel: !variantModel && differsAs('sibling'),
     strangeModel: !variantModel && !closeModel && unmet.some(isModelTerm),
     onlyFitsModel:
@@ -108,8 +129,6 @@ function objections(
   { wording, name, details, isLeft, unmet, unasked },
   catalogue,
 ) {
-  const clash = (...types) =>
-    [unmet, unasked].every(terms => terms.some(term => is(term, ...types)));
   const brands = wording.terms.filter(term => catalogue.isBrand(term));
   const kind = kindOf(name) ?? kindOf(details);
   const kinds = kind && wording.kind ? [kind, wording.kind] : [];
@@ -117,14 +136,15 @@ function objections(
   // Each word of a short wording was chosen; a long one is partly sales talk.
   const brevity = Math.min(1, SHORT_WORDING / wording.terms.length);
   return {
-    otherColour: clash('colour'),
+    otherColour: [unmet, unasked].every(terms => terms.some(isColour)),
     otherKind: brevity * kinds.some(isLeft),
     otherRole:
       brevity *
       (accessories.length === 1 && isLeft(accessories[0])) *
       (wording.kind ? 1 : 0.5),
     otherBrand: brevity * (brands.length > 0 && brands.every(isLeft)),
-    otherFigure: brevity * clash('number', 'size'),
+    otherFigure:
+      brevity * unmet.some(term => unasked.some(other => isRival(term, other))),
     otherSize:
       brevity *
       unmet.some(

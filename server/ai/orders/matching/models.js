@@ -33,7 +33,8 @@ export function relationOf(said, listed) {
   if (isPartOf(said, listed)) return 'part';
   const shorter = Math.min(said.length, listed.length);
   if (shorter < 3) return undefined;
-  if (shorter > 3 && isPartOf(listed, said)) return 'longer';
+  if (shorter > Math.max(3, said.length / 2) && isPartOf(listed, said))
+    return 'longer';
   if (shorter > 3 && listed.startsWith(said)) return 'respelt';
   if (shorter > 4 && said.length > shorter + 2 && said.startsWith(listed))
     return 'longer';

@@ -42,6 +42,14 @@ export const typoReader = catalogue => (tokens, at) => {
       compound?.length > Math.max(token.key.length, next.key.length) + 2;
     if (isOfBoth) return { ...meaningOf(compound), length: 2 };
   }
+  const stem = token.key.replace(/s$/, '');
+  if (
+    is(token, 'code') &&
+    !token.isCapitals &&
+    !catalogue.has(token.key) &&
+    catalogue.has(stem)
+  )
+    return { key: stem, length: 1 };
   if (!isUnknown(token)) return undefined;
   const word =
     nearestWord(token.key, TRADE_WORDS) ??

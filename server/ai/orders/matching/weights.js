@@ -1,28 +1,30 @@
 // What each piece of evidence adds to the log-odds of a match. docs/order-entry.md
 // says how these were fitted and what they score.
-const BASE = -4.4;
+const BASE = -4.6;
 
 export const WEIGHTS = {
-  said: 3.9,
-  named: 2.1,
-  allSaid: 0.3,
-  allNamed: 2,
-  sameModel: 0.8,
-  closeModel: 4.1,
-  wholeModel: 2.5,
-  letterModel: 3.4,
-  variantModel: -0.8,
-  siblingModel: -2.1,
-  strangeModel: -1.9,
+  muchSaid: 3.9,
+  variantInColour: 2.3,
+  said: 3.1,
+  named: 1.9,
+  allSaid: 2.2,
+  allNamed: 2.2,
+  sameModel: 1,
+  closeModel: 3.1,
+  wholeModel: 2.7,
+  letterModel: 3,
+  variantModel: -1.1,
+  siblingModel: -1.3,
+  strangeModel: -2.7,
   otherKind: -1.5,
   otherRole: -3.1,
-  otherBrand: -3.4,
-  otherColour: -4.6,
-  otherFigure: -1.2,
-  otherSize: -2.2,
-  onlyFitsModel: -4.5,
+  otherBrand: -3.3,
+  otherColour: -3.4,
+  otherFigure: -1.9,
+  otherSize: -1.5,
+  onlyFitsModel: -4.4,
   unmetEdition: -3.1,
-  unaskedEdition: -2.2,
+  unaskedEdition: -2.7,
 };
 
 export const scoreOf = evidence =>

@@ -1,4 +1,5 @@
 import { MAX_QTY } from '@nameplate/common/schemas/fields';
+import { isKind } from '../language/tokens.js';
 import { actOf, isProduct } from './intents.js';
 import { inFull, pointsAt, refinement, replacedBy } from './references.js';
 
@@ -78,6 +79,13 @@ export class Conversation {
       this.#earlier(heard, act, mention) ||
       heard;
 
+    // What is left of a long description is not a second product.
+    const isLeftOver =
+      this.#topic?.line === line &&
+      !mention.count &&
+      !heard.product &&
+      !terms.some(isKind);
+    if (item === heard && isLeftOver) return;
     if (item === heard) this.#items.push(item);
     if (item.state !== 'ordered' && (act === 'swap' || act === 'change'))
       this.#makeWayFor(item, mention);
@@ -94,7 +102,7 @@ export class Conversation {
     const act = actOf(mention);
     const isAnswer = !this.#topic.qty && (isBare || count?.isMarked);
     const isMeant = count
-      ? act !== 'want' || lead.has('cue') || isAnswer
+      ? act !== 'want' || lead.has('cue') || lead.has('sorry') || isAnswer
       : verdict === 'cancelled' && isBare;
     if (isMeant) apply(act === 'want' ? 'change' : act, this.#topic, mention);
   }

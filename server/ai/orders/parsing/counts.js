@@ -1,5 +1,6 @@
 // Tells a quantity from a size, a model number, a price or any other figure.
 import { MAX_QTY } from '@nameplate/common/schemas/fields';
+import { isEveryday } from '../language/talk.js';
 import { is, isKind, mergeRuns } from '../language/tokens.js';
 import { isNaming, nameFrom } from './words.js';
 
@@ -9,6 +10,8 @@ const MOST_UNMARKED = 1000;
 const TV_INCHES = [
   24, 32, 40, 42, 43, 48, 49, 50, 55, 58, 65, 70, 75, 77, 85, 86, 98,
 ];
+
+const SOUND_ALIKES = new Map(Object.entries({ to: 2, too: 2, for: 4 }));
 
 const valueOf = ({ key, isInName }) =>
   !isInName && /^\d+$/.test(key) && key <= MAX_QTY ? Number(key) : undefined;
@@ -25,6 +28,10 @@ function nearest(tokens, at, step) {
   return tokens[place];
 }
 
+const isPlural = word =>
+  /[^s]s$/.test(word.text) &&
+  !is(word, 'size', 'brand') &&
+  word.text !== 'series';
 const isSign = token => is(token, 'times') && !token.isInName;
 
 /** "2 pcs", "两台", "x2", "2 x", "qty: 2" and "a pair of" leave no doubt. */
@@ -53,6 +60,7 @@ function markedCountAt(tokens, at) {
   // In "Frost 520 x 2" the sign belongs to the second number.
   const isSecondCounted =
     is(third, 'number') &&
+    !third.isInName &&
     (!isNaming(fourth) || Number(third.key) < Number(token.key));
   return isSign(next) && !isSecondCounted && count(valueOf(token), 2, 'before');
 }
@@ -74,18 +82,21 @@ function isFigure(tokens, at, catalogue) {
   const fits = (name, last = token) =>
     name.length > 0 && catalogue.hasTogether([...name, last]);
 
-  if (token.key.length > 4 && catalogue.hasCode(token.key)) return true;
   if (is(previous, 'count') && previous.side !== 'after' && isNaming(next))
     return true;
-  if (!before.some(isKind) && isKind(next) && fits(before, next)) return true;
+  const isMidName =
+    after.length > 0 &&
+    !isPlural(after[0]) &&
+    !before.some(word => isKind(word) || word.key === after[0].key);
+  if (isMidName && fits(before, after[0])) return true;
+  const mayJoin =
+    token.isHyphenated || (is(previous, 'word') && previous.key.length < 4);
+  if (mayJoin && catalogue.has(previous.text + token.key)) return true;
   if (value < LEAST_FIGURE) return false;
   if (fits(before) || next?.key === '的') return true;
 
   const ahead = wordsAfter(tokens, at);
-  if (
-    ahead.some(word => /[^s]s$/.test(word.text) && !is(word, 'size', 'brand'))
-  )
-    return !isLikelyQuantity(value) && fits(after);
+  if (ahead.some(isPlural)) return !isLikelyQuantity(value) && fits(after);
   const kind = [...before, ...ahead].findLast(isKind);
   return (
     fits(after) ||
@@ -122,6 +133,15 @@ function isQuantity(tokens, at) {
   );
 }
 
+/** Dictation writes "I need to fridges and for TVs". */
+function soundAlike(tokens, at) {
+  const isOfSeveral = wordsAfter(tokens, at).filter(isKind).some(isPlural);
+  const isPlaced =
+    at === 0 ||
+    ['need', 'want', 'and', 'like', 'get', 'take'].includes(tokens[at - 1].key);
+  return isOfSeveral && isPlaced && SOUND_ALIKES.get(tokens[at].key);
+}
+
 /** Makes each quantity a token of type `count`, and marks the figures that are part of a name. */
 export function withCounts(sentence, catalogue) {
   const tokens = mergeRuns(sentence, markedCountAt);
@@ -137,7 +157,12 @@ export function withCounts(sentence, catalogue) {
         side: 'before',
         isArticle: true,
       });
+    const heard = soundAlike(tokens, at);
+    if (heard) Object.assign(token, { type: 'count', qty: heard });
     if (!is(token, 'number')) return;
+    // In "3 kitchen hoods" the everyday word only describes.
+    if (isEveryday(tokens[at + 1]) && isNaming(tokens[at + 2]))
+      tokens[at + 1].type = 'polite';
     if (isFigure(tokens, at, catalogue)) token.isInName = true;
     else if (isQuantity(tokens, at))
       Object.assign(token, { type: 'count', qty: valueOf(token) });

@@ -8,6 +8,8 @@ export function isProduct(
 ) {
   const goods = terms.filter(term => isGoods(term, catalogue));
   if (goods.some(term => isKind(term) || is(term, 'code'))) return true;
+  // "With 7 programmes" describes the product before it.
+  if (lead.has('with') && count) return false;
   if (goods.length * 2 > terms.length) return true;
   const isWanted = intent === 'want' && !lead.has('chat');
   if (!count) return isWanted && lead.has('cue') && is(terms[0], 'code');
@@ -27,7 +29,7 @@ export function isProduct(
 export function actOf({ intent, verdict, count, lead }, isSpecific) {
   const isCounted = count && !count.isArticle;
   if (
-    verdict === 'cancelled' ||
+    ['cancelled', 'declined'].includes(verdict) ||
     ['cancel', 'deny', 'insteadOf'].includes(intent)
   )
     return 'cancel';
@@ -40,6 +42,6 @@ export function actOf({ intent, verdict, count, lead }, isSpecific) {
   if (intent === 'ask') return 'ask';
   if (intent === 'change' || intent === 'swap') return intent;
   if (verdict === 'described' || lead.has('for')) return 'remark';
-  if (lead.has('chat')) return isSpecific ? 'ask' : 'remark';
+  if (lead.has('chat') && !isSpecific) return 'remark';
   return intent ?? 'want';
 }

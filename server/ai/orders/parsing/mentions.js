@@ -87,6 +87,7 @@ function mentionsInClause(tokens, inherited) {
       lead.add('chat');
     } else if (!phrase && !count) {
       lead.add(token.type).add(token.key);
+      if (token.key === 'so') intent = undefined;
     } else if (token.end === Math.max(phrase?.end ?? 0, count?.end ?? 0)) {
       mentions.push({ ...clause, phrase, count, intent, lead });
       if (intent === 'deny') intent = undefined;
@@ -100,7 +101,8 @@ function mentionsInClause(tokens, inherited) {
   const last = mentions.at(-1);
   if (lead.has('more') && last?.count)
     last.intent = intentAfter(last.intent, 'more', last.lead);
-  // A "no" on its own takes back what was said.
+  // A "no" or "sorry" on its own takes back what was said.
+  if (tokens.length === 1 && lead.has('sorry')) intent = 'change';
   if (intent === 'deny') intent = clause.isBare ? 'change' : undefined;
   return { mentions, intent };
 }
@@ -118,12 +120,14 @@ export function mentionsIn(sentence, catalogue) {
   return clauses.flatMap(clause => {
     const tokens = withPhrases(clause, catalogue);
     pairCounts(tokens);
-    // "Cancel the TV, 2 fridges please" does not cancel the fridges.
-    const hasCount = tokens.some(
-      token => is(token, 'count') && !token.isArticle,
+    // After "cancel the TV", neither "2 fridges" nor "just the fridge" is cancelled.
+    const isFresh = tokens.some(
+      token =>
+        (is(token, 'count') && !token.isArticle) ||
+        ['just', 'only', '就'].includes(token.key),
     );
     const lapses =
-      hasCount && ['cancel', 'insteadOf', 'swap', 'into'].includes(intent);
+      isFresh && ['cancel', 'insteadOf', 'swap', 'into'].includes(intent);
     const read = mentionsInClause(tokens, lapses ? undefined : intent);
     ({ intent } = read);
     return read.mentions;

@@ -1,12 +1,20 @@
+import { setImmediate as breathe } from 'node:timers/promises';
 import { is, mergeRuns, tokenise } from '../language/tokens.js';
 import { typoReader } from '../matching/spelling.js';
 import { withCounts } from './counts.js';
 import { mentionsIn, splitAt } from './mentions.js';
 import { GAP, NEW_TURN, withoutNoise } from './noise.js';
 import { withSpaces } from './spacing.js';
-import { figureReader, markNames, splitMultipliers } from './words.js';
+import {
+  figureReader,
+  lettersReader,
+  markNames,
+  splitMultipliers,
+} from './words.js';
 
 const LONGEST_QUOTE = 200;
+// An endless line is cut at a stop, or else at a space, or else anywhere.
+const LINE = /.{1,800}$|.{1,800}[.,;!?。](?!\d)|.{1,800} |.{1,800}/gmu;
 
 const linesOf = message =>
   message
@@ -16,13 +24,12 @@ const linesOf = message =>
     .replace(/\t/g, ' | ')
     .replace(/ {2,}/g, ' ')
     .replace(/\b(\d{1,2}) in 1\b/gi, '$1-in-1')
-    .split(/[\r\n]+/);
+    .match(LINE) ?? [];
 
 function tokensOf(text, catalogue) {
-  const words = [typoReader(catalogue), figureReader(catalogue)].reduce(
-    mergeRuns,
-    tokenise(text),
-  );
+  const words = [typoReader, lettersReader, figureReader]
+    .map(reader => reader(catalogue))
+    .reduce(mergeRuns, tokenise(text));
   const tokens = splitMultipliers(words, catalogue);
   markNames(tokens, catalogue);
   return withCounts(tokens, catalogue);
@@ -33,13 +40,13 @@ function rowNumberIn(tokens, row) {
   const [first, ...rest] = tokens.filter(
     token => !is(token, 'mark', 'number', 'counter'),
   );
-  const counts = rest.filter(token => is(token, 'count', 'and'));
-  const isRow =
-    first?.qty === row &&
-    !first.isMarked &&
-    counts.length === 1 &&
-    is(rest.at(-1), 'count');
-  return isRow && rest.length > 1 ? first : undefined;
+  if (!is(first, 'count') || first.isMarked || !is(rest.at(-1), 'count'))
+    return undefined;
+  const hasOwnCell = tokens[tokens.indexOf(first) + 1].key === '|';
+  const isNextRow =
+    first.qty === row &&
+    rest.filter(token => is(token, 'count', 'and')).length === 1;
+  return hasOwnCell || isNextRow ? first : undefined;
 }
 
 /** The text from the first to the last of these tokens, as it was written. */
@@ -58,10 +65,11 @@ function quote(text, ...tokens) {
  * Yields what a message says of products. A mention knows its `name` and whole
  * `wording` as they were written, its `line`, and in which `turn` of a chat it came.
  */
-export function* mentionsOf(message, catalogue) {
+export async function* mentionsOf(message, catalogue) {
   let turn = 0;
   let row = 1;
   for (const [line, written] of linesOf(message).entries()) {
+    await breathe();
     const text = withSpaces(withoutNoise(written.trim(), catalogue), catalogue);
     if (text.startsWith(NEW_TURN)) turn += 1;
     const tokens = tokensOf(text, catalogue);

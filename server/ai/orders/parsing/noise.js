@@ -35,7 +35,7 @@ const PRICES = [
     (?:元|块钱|块(?![电滤])|dollars?|bucks|euros?|pounds|quid|yuan|rmb\b|usd\b|%|percent|折)
     (?: ?each|[/一每][台个件])?`,
   pattern`\b(?:at|for) ${AMOUNT} (?:each|apiece)`,
-  pattern`(?<![\w.\-])(?:\d{1,3}(?:,\d{3}){1,3}(?:\.\d\d)?|\d{2,9}\.\d\d)(?!\w|\.\d)`,
+  pattern`(?<![\w.\-])(?:(?<!,)\d{1,3}(?:,\d{3}){1,3}(?:\.\d\d)?|\d{2,9}\.\d\d)(?!\w|\.\d)`,
 ];
 
 const TIMES = [
@@ -88,7 +88,9 @@ function isHeader(text, catalogue) {
     is(term, 'quantity', 'want', 'cancel', 'change') ||
     (is(term, 'code') && isGoods(term, catalogue));
   const isName = terms.every(term => !isTalk(term) && catalogue.has(term.key));
-  return !isName && !terms.some(isOfOrder) && !/addr|地址/i.test(text);
+  return (
+    !isName && !terms.some(isOfOrder) && !/addr|地址|^[a-z]+ \d+:$/i.test(text)
+  );
 }
 
 export function withoutNoise(line, catalogue) {

@@ -1,5 +1,5 @@
 // Gathers the naming tokens of a clause into phrases, one for each product.
-import { is, isKind } from '../language/tokens.js';
+import { is, isKind, isSpoken } from '../language/tokens.js';
 import { GAP } from './noise.js';
 import { isGoods, isNaming } from './words.js';
 
@@ -70,7 +70,7 @@ export function withPhrases(clause, catalogue) {
       phrase = { type: 'phrase', terms: [], start: token.start };
       tokens.push(...pause, phrase);
     }
-    phrase.terms.push(token);
+    if (isSpoken(token)) phrase.terms.push(token);
     phrase.end = token.end;
     phrase.isGoods ||= isGoods(token, catalogue);
     pause = [];

@@ -1,10 +1,12 @@
 // Puts back the spaces that a photo reader or a hurried thumb left out.
 import { meaningOf, singular } from '../language/lexicon.js';
+import { is } from '../language/tokens.js';
 
 const RUN = /[a-z\d]+(?:-[a-z\d]+)*(?=( ?[台个件套部只条根])?)/gi;
 const LONGEST_RUN = 60;
 const LONGEST_PIECE = 20;
-const COUNTED = /^(\d{1,3}(x|pcs?)|x\d{1,3})$/i;
+const SHORTEST_AVERAGE = 2.5;
+const COUNTED = /^(\d{1,3}(x|pcs?|PCS)|x\d{1,3})$/;
 
 /** The fewest pieces that spell the whole run, if there are any. */
 function piecesOf(run, isPiece) {
@@ -23,33 +25,46 @@ function piecesOf(run, isPiece) {
   return best[run.length] ?? [];
 }
 
-export function withSpaces(line, catalogue) {
-  function isKnown(piece) {
-    const key = piece.toLowerCase().replaceAll('-', '');
-    return (
-      /[a-z]/.test(key) &&
-      (meaningOf(key) || catalogue.has(key) || catalogue.has(singular(key)))
-    );
-  }
-  const isTelling = piece =>
-    /^([a-z]{4}|tvs?$|qty$)/i.test(piece) ||
-    (piece.length > 4 && isKnown(piece));
-
-  return line.replace(RUN, (run, counter) => {
-    if (run.length > LONGEST_RUN || !/[a-z]/i.test(run) || isKnown(run))
-      return run;
-    const pieces = piecesOf(run, (piece, start, end) => {
-      if (!/^\d+$/.test(piece))
-        return (
-          COUNTED.test(piece) || (isKnown(piece) && /..|[A-Z]/.test(piece))
-        );
-      const cutsNumber = /\d/.test(run.charAt(start - 1) + run.charAt(end));
-      return !cutsNumber || (counter && end === run.length);
-    });
-    // Any word can be spelt from enough short ones.
-    if (pieces.some(isTelling) && pieces.length <= run.length / 2.5 + 1)
-      return pieces.join(' ');
-    // In "KFR-35GW2台" the last digits count, even if the model is unknown.
-    return counter ? run.replace(/(?<=[a-z]{2})\d{1,2}$/i, ' $&') : run;
-  });
+function isKnown(piece, catalogue) {
+  const key = piece.toLowerCase().replace(/(?<=.)-(?=.)/g, '');
+  return (
+    /[a-z]/.test(key) &&
+    (meaningOf(key) || catalogue.has(key) || catalogue.has(singular(key)))
+  );
 }
+
+/** A model number can be spelt from scraps of others, so scraps and bare digits count only among words. */
+function spaced(run, isCounted, catalogue) {
+  const hasWords = /[a-z]{3}/.test(run);
+  const pieces = piecesOf(run, (piece, start, end) => {
+    if (/^\d+$/.test(piece)) {
+      const cutsNumber = /\d/.test(run.charAt(start - 1) + run.charAt(end));
+      return (hasWords && !cutsNumber) || (isCounted && end === run.length);
+    }
+    if (piece.length > 3)
+      return COUNTED.test(piece) || isKnown(piece, catalogue);
+    const meaning = meaningOf(piece.toLowerCase());
+    return (
+      COUNTED.test(piece) ||
+      is(meaning, 'kind', 'brand') ||
+      (hasWords && meaning && /..|[A-Z]/.test(piece))
+    );
+  });
+  const isSound =
+    pieces.some(piece => /^(\D.{3}|tv|qty)/i.test(piece)) &&
+    pieces.length <= run.length / SHORTEST_AVERAGE + 1;
+  return isSound && pieces.join(' ');
+}
+
+/** For a run with an unknown model in it: "2xSamsungRF23" or "KFR-50GW2台". */
+function spacedByShape(run, isCounted) {
+  const parted = run.replace(/^\d{1,3}x(?=[A-Z])|[a-z]{4}(?=[A-Z]{2})/g, '$& ');
+  return isCounted ? parted.replace(/(?<=[a-z]{2})\d{1,2}$/i, ' $&') : parted;
+}
+
+export const withSpaces = (line, catalogue) =>
+  line.replace(RUN, (run, counter) =>
+    run.length > LONGEST_RUN || !/[a-z]/i.test(run) || isKnown(run, catalogue)
+      ? run
+      : spaced(run, counter, catalogue) || spacedByShape(run, counter),
+  );

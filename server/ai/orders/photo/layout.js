@@ -7,11 +7,21 @@ const lengthOf = ({ x, y }) => Math.hypot(x, y);
 export const widthOf = ({ points }) => lengthOf(span(points[0], points[1]));
 export const heightOf = ({ points }) => lengthOf(span(points[0], points[3]));
 
-/** The same box, with its text taken to be turned clockwise by some quarters. */
-export const turned = (box, quarters) => ({
+export const upsideDown = box => ({
   ...box,
-  points: box.points.map((_, at) => box.points[(at + quarters) % 4]),
+  points: [...box.points.slice(2), ...box.points.slice(0, 2)],
 });
+
+/** At least square. The recogniser would take a lone digit for a word on its side. */
+export function widened(box) {
+  const growth = Math.max(heightOf(box) / widthOf(box) - 1, 0) / 2;
+  const along = span(box.points[0], box.points[1]);
+  const points = box.points.map(({ x, y }, corner) => {
+    const outwards = corner === 1 || corner === 2 ? growth : -growth;
+    return { x: x + along.x * outwards, y: y + along.y * outwards };
+  });
+  return { ...box, points };
+}
 
 /** Joins pieces of text into lines, along whatever slant the page was held at. */
 export function linesOf(pieces) {

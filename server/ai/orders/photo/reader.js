@@ -6,6 +6,9 @@ import { Refusal } from '../../../http/refusals.js';
 
 export const MOST_PHOTOS_WAITING = 6;
 const MOST_PIXELS = 2_500_000;
+const LONGEST_SIDE = 3900;
+// The detector misses text at the very edge, and cannot take a sliver.
+const MARGIN = 16;
 const IDLE_MS = 5 * 60_000;
 const PATIENCE_MS = 60_000;
 
@@ -50,10 +53,21 @@ async function askChild(pixels) {
 /** A sharp image as the pixels that `readText` takes. */
 export async function pixelsOf(image) {
   const { width, height } = (await image.metadata()).autoOrient;
-  const scale = Math.min(1, Math.sqrt(MOST_PIXELS / (width * height)));
+  const scale = Math.min(
+    1,
+    Math.sqrt(MOST_PIXELS / (width * height)),
+    LONGEST_SIDE / Math.max(width, height),
+  );
   const { data, info } = await image
     .resize(Math.ceil(width * scale), Math.ceil(height * scale))
     .flatten({ background: 'white' })
+    .extend({
+      top: MARGIN,
+      bottom: MARGIN,
+      left: MARGIN,
+      right: MARGIN,
+      extendWith: 'copy',
+    })
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true });
