@@ -61,6 +61,4 @@ export async function prepareDatabase(name, migrationOptions) {
 }
 
 export const dropDatabase = name =>
-  administer(
-    `drop database if exists ${pg.escapeIdentifier(name)} with (force)`,
-  );
+  administer(`drop database if exists ${pg.escapeIdentifier(name)}`);

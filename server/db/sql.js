@@ -2,6 +2,7 @@
 // only ever given names from our own source.
 import { pick } from '@nameplate/common/lists';
 import { searchWords } from '@nameplate/common/search';
+import { codeKey } from '@nameplate/common/text';
 import sql, { empty, join, raw } from 'sql-template-tag';
 
 export { empty, join, raw, sql };
@@ -55,9 +56,13 @@ const literally = text => text.replace(/[\\%_]/g, '\\$&');
 
 export const containing = text => `%${literally(text)}%`;
 
-/** One or two characters are in most codes, and in no index, so they match only at the start. */
-export const partOfCode = text =>
-  text.length < 3 ? `${literally(text)}%` : containing(text);
+/** True where a serial or number holds the query. One or two characters are in most, so must start it. */
+export function holdsCode(codeColumn, query) {
+  const code = codeKey(query);
+  return code.length < 3
+    ? sql`${codeColumn} like ${`${literally(code)}%`}`
+    : sql`${codeColumn} || '' like ${containing(code)}`;
+}
 
 /** True where the search column holds every word of the query. */
 export const matches = (searchColumn, query) =>

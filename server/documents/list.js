@@ -1,7 +1,7 @@
 import { addDays, instantAt } from '@nameplate/common/dates';
 import { typesOpenTo } from '@nameplate/common/documentTypes';
 import { page } from '../db/paging.js';
-import { empty, sql, when } from '../db/sql.js';
+import { empty, join, sql, when } from '../db/sql.js';
 import { searchCondition } from './search.js';
 import { SUMMARY_FIELDS, documentVisibleTo } from './summary.js';
 
@@ -24,15 +24,15 @@ function dateFilter({ from, to }, timeZone) {
 export async function listDocuments(context, query) {
   const { db, company, today } = context;
   const { q, type, status, partyId, productId } = query;
-  const searched =
-    q && (await searchCondition(context, q, type ?? typesOpenTo(context.user)));
+  const types = type ?? typesOpenTo(context.user);
+  const searched = q && (await searchCondition(context, q, types));
   const select = sql`
     select ${SUMMARY_FIELDS},
       (select coalesce(sum(qty), 0) from document_lines where document_id = d.id) as qty,
       (select coalesce(sum(qty), 0) from line_uses where source_document_id = d.id) as used_qty
     from documents d
     where ${documentVisibleTo(context)}
-      ${when(type, sql`and d.type = any(${type})`)}
+      and d.type in (${join(types)})
       ${when(partyId, sql`and d.party_id = ${partyId}`)}
       ${when(productId, sql`and d.id in (select document_id from document_lines where product_id = ${productId})`)}
       ${statusFilter(status, today)} ${dateFilter(query, company.timeZone)} ${when(q, sql`and (${searched})`)}`;

@@ -1,20 +1,18 @@
-import { codeKey } from '@nameplate/common/text';
-import { join, matches, partOfCode, sql } from '../db/sql.js';
+import { holdsCode, join, matches, sql } from '../db/sql.js';
 
 // Beyond this many matches, reading down the list meets a page of them sooner than sorting them all.
 const MANY = 3000;
 
 /** The ways in which a query can match: as a look-up in an index, and as a test of the document `d`. */
 function waysToMatch(q, types, companyId) {
-  const code = partOfCode(codeKey(q));
   const named = sql`p.company_id = ${companyId} and ${matches(sql`p.search_text`, q)}`;
   const withSerial = sql`
     serial_units u join serial_events e on e.unit_id = u.id
-    where u.company_id = ${companyId} and u.serial_key like ${code}`;
+    where u.company_id = ${companyId} and ${holdsCode(sql`u.serial_key`, q)}`;
   return [
     {
-      lookUp: sql`select id from documents where company_id = ${companyId} and type = any(${types}) and number like ${code}`,
-      test: sql`d.number like ${code}`,
+      lookUp: sql`select id from documents where company_id = ${companyId} and type = any(${types}) and ${holdsCode(sql`number`, q)}`,
+      test: holdsCode(sql`d.number`, q),
     },
     {
       lookUp: sql`select d.id from parties p join documents d on d.party_id = p.id where ${named}`,

@@ -1,7 +1,6 @@
 import { addMonths, localDate } from '@nameplate/common/dates';
-import { codeKey } from '@nameplate/common/text';
 import { page } from '../db/paging.js';
-import { partOfCode, sql, when } from '../db/sql.js';
+import { holdsCode, sql, when } from '../db/sql.js';
 
 /** For serial_units under the name u, joined to products as p. */
 export const UNIT_FIELDS = sql`
@@ -22,7 +21,7 @@ export async function listUnits({ db, company, storeIds }, query) {
   const select = sql`
     select ${UNIT_FIELDS} from serial_units u join products p on p.id = u.product_id
     where u.company_id = ${company.id} and u.store_id = any(${storeIds}) and not u.is_void
-      ${when(q, sql`and u.serial_key like ${partOfCode(codeKey(q))}`)}
+      ${when(q, sql`and ${holdsCode(sql`u.serial_key`, q)}`)}
       ${when(productId, sql`and u.product_id = ${productId}`)}
       ${when(warehouseId, sql`and u.warehouse_id = ${warehouseId}`)}
       ${when(customerId, sql`and u.customer_id = ${customerId}`)}

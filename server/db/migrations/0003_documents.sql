@@ -59,7 +59,8 @@ create table documents (
   foreign key (voided_by, company_id) references users (id, company_id)
 ) with (fillfactor = 90);
 create unique index number_once on documents (number, company_id) where number is not null;
-create index on documents using gin (number gin_trgm_ops) where number is not null;
+-- On an expression, or the planner would also use it for `=`, at which it is slow.
+create index on documents using gin ((number || '') gin_trgm_ops);
 create index on documents (company_id, saved_at, id);
 create index on documents (type, company_id, saved_at, id);
 create index on documents (party_id, saved_at, id) where party_id is not null;

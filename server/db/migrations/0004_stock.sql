@@ -87,7 +87,8 @@ create index on serial_units (customer_id) where customer_id is not null;
 create index on serial_units (parent_id) where parent_id is not null;
 create index on serial_units (reservation_id) where reservation_id is not null;
 create index on serial_units (changed_in);
-create index on serial_units using gin (serial_key gin_trgm_ops);
+-- On an expression, or the planner would also use it for `=`, at which it is slow.
+create index on serial_units using gin ((serial_key || '') gin_trgm_ops);
 create trigger mark_changed before update on serial_units for each row execute function mark_changed();
 
 create table serial_events (
