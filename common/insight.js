@@ -47,6 +47,10 @@ export function describeDays(days) {
 export function describeSegment(rules, { currency, storeName }) {
   const money = amount => formatMoney(amount, currency, { short: true });
   const phrases = {
+    standing: standing =>
+      standing === 'slipping_away'
+        ? 'customers slipping away'
+        : `${standing} customers`,
     storeId: () => `at ${storeName}`,
     category: category => `own ${category}`,
     brand: brand => `own ${brand}`,
@@ -59,6 +63,5 @@ export function describeSegment(rules, { currency, storeName }) {
   const limits = Object.entries(phrases)
     .filter(([rule]) => rules[rule])
     .map(([rule, phrase]) => phrase(rules[rule]));
-  const who = rules.standing ? [`${STANDINGS[rules.standing]} customers`] : [];
-  return capitalise([...who, ...limits].join(', ')) || 'All customers';
+  return capitalise(limits.join(', ')) || 'All customers';
 }

@@ -7,12 +7,13 @@ import { standingOf } from './standing.js';
 
 const SIX_MONTHS = 183;
 const TWELVE_MONTHS = 365;
+const NEVER_CERTAIN = 0.99;
 
 function predictionOf(model, purchases, today) {
   const within = days => predict(model, purchases, today, days);
   const { expectedPurchases, expectedSpend } = within(TWELVE_MONTHS);
   return {
-    chanceOfBuying: within(SIX_MONTHS).chanceOfBuying,
+    chanceOfBuying: Math.min(within(SIX_MONTHS).chanceOfBuying, NEVER_CERTAIN),
     expectedPurchases,
     expectedSpend: toAmount(expectedSpend),
   };

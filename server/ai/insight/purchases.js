@@ -18,8 +18,11 @@ export const purchasesOf = lines =>
     }))
     .sort((a, b) => a.day - b.day);
 
+export const gapsOf = purchases =>
+  pairs(purchases, (earlier, later) => later.day - earlier.day);
+
 /** The median days between purchases, or null for a single one. */
 export function gapOf(purchases) {
-  const gaps = pairs(purchases, (earlier, later) => later.day - earlier.day);
+  const gaps = gapsOf(purchases);
   return gaps.length > 1 ? median(gaps) : (gaps[0] ?? null);
 }

@@ -4,6 +4,7 @@ import { atomically } from '../../http/context.js';
 import { asAiCall } from '../allowance.js';
 import { saveReport } from '../saved.js';
 import { percent } from './accuracy.js';
+import { sentences } from './calls/wording.js';
 import { customerInsight } from './customer.js';
 import { insightContent } from './responses.js';
 import { segmentInsight } from './segments/insight.js';
@@ -13,15 +14,13 @@ function summarise(insight, { currency }) {
   if (purchases === 0) return 'No purchases yet.';
   const [favourite] = insight.preferredCategories;
   const nextStep = insight.campaign ?? insight.suggestions[0];
-  return [
+  return sentences(
     insight.comparison &&
       `${countOf(insight.comparison.segment.customers, 'customer')}, of whom ${percent(insight.repeatPurchaseRate)} bought again.`,
     `${countOf(purchases, 'purchase')} for ${formatMoney(insight.spent, currency)}.`,
     favourite && `${favourite.name} takes ${percent(favourite.share)}.`,
     nextStep && `${nextStep.title}.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 }
 
 /** The work comes first, as it may wait for a refit. Only saving and counting need a transaction. */

@@ -1,9 +1,10 @@
 import { DAYS_A_YEAR } from '@nameplate/common/insight';
 import { max, sum } from 'd3-array';
-import { gapOf } from './purchases.js';
+import { gapOf, gapsOf } from './purchases.js';
 
-const HABIT = { purchases: 3, overDays: 80 };
+const HABIT = { purchases: 4, overDays: 90 };
 const GAPS_OF_GRACE = 2;
+const RECENT_GAPS = 5;
 const LEAST_GRACE_DAYS = 60;
 const SHARE_OF_LIFE = 1 / 3;
 const NEW_FOR_DAYS = 183;
@@ -15,9 +16,11 @@ export const hasHabit = purchases =>
 
 /** The last day on which a customer's silence is still normal. */
 function expectedBackBy({ lines, purchases }, habits) {
-  const after = gap =>
-    purchases.at(-1).day + Math.max(GAPS_OF_GRACE * gap, LEAST_GRACE_DAYS);
-  if (hasHabit(purchases)) return after(gapOf(purchases));
+  const after = (gap, atLeast = 0) =>
+    purchases.at(-1).day +
+    Math.max(GAPS_OF_GRACE * gap, LEAST_GRACE_DAYS, atLeast);
+  if (hasHabit(purchases))
+    return after(gapOf(purchases), max(gapsOf(purchases).slice(-RECENT_GAPS)));
   // Someone with a young fridge has no cause to come in.
   const wellEquippedUntil = max(
     lines,

@@ -24,7 +24,7 @@ const TOPICS = {
     Regular: 'Keeping the pace expected of them, given what they own.',
     New: 'First bought in the last six months.',
     'Slipping away':
-      'Silent for twice their own gap. Without a habit of their own: for twice the shop’s gap, and with nothing still in the first third of its life.',
+      'Silent for twice their own gap, and longer than any of their recent waits. Without a habit of their own: for twice the shop’s gap, and with nothing still in the first third of its life.',
     Quiet: 'Slipped away more than a year ago.',
   },
   tastes: {
@@ -40,7 +40,7 @@ const TOPICS = {
   },
   calls: {
     'Expected value':
-      'The offer’s price times a rough chance of a sale within a month. That chance is an assumed rate for each reason, raised by the customer’s own chance of buying. It orders the list and is no forecast.',
+      'The offer’s price times a rough chance of a sale. That chance is an assumed rate for each reason, raised or lowered by the customer’s own chance of buying. It orders the list and is no forecast.',
     Overdue: 'Owed for more than 30 days, less any credit.',
     Reached:
       'Customers recorded as interested or not interested in the last 90 days.',

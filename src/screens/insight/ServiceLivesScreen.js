@@ -1,7 +1,9 @@
 import { serviceLives } from '@nameplate/common/schemas/insight';
+import { StyleSheet, View } from 'react-native';
 import { api } from '../../api/client';
 import { useRecord } from '../../api/queries';
 import { Card } from '../../components/Card';
+import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
@@ -32,15 +34,18 @@ function ServiceLivesForm({ items }) {
             Give your products categories, and they are listed here.
           </Text>
         )}
-        {items.map(({ category, usualYears }, index) => (
-          <NumberField
-            key={category}
-            form={form}
-            name={`items.${index}.years`}
-            label={category}
-            placeholder={usualYears ? `Usually ${usualYears}` : 'Not set'}
-          />
-        ))}
+        <Row wrap align="flex-end" style={styles.grid}>
+          {items.map(({ category, usualYears }, index) => (
+            <View key={category} style={styles.cell}>
+              <NumberField
+                form={form}
+                name={`items.${index}.years`}
+                label={category}
+                placeholder={usualYears ? `Usually ${usualYears}` : 'Not set'}
+              />
+            </View>
+          ))}
+        </Row>
       </Card>
     </FormScreen>
   );
@@ -57,3 +62,8 @@ export function ServiceLivesScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { justifyContent: 'space-between' },
+  cell: { width: '48%' },
+});

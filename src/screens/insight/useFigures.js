@@ -14,7 +14,7 @@ export function useFigures() {
   const { company, stores } = useSession();
   return {
     ...format,
-    shortMoney: orDash(format.shortMoney),
+    wholeMoney: orDash(amount => format.shortMoney(Math.round(amount))),
     percent: orDash(format.percent),
     days: orDash(describeDays),
     customers: count =>

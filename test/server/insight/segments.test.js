@@ -17,6 +17,12 @@ const kettle = await shop.stock('Kettle', '100', {
   brand: 'Ember',
 });
 
+const filter = await shop.stock('Odour filter', '69', {
+  isAccessory: true,
+  fits: [{ productId: fridge.id }],
+  qty: 9,
+});
+
 const PAST = {
   Hotel: [fridge, [130, 90, 50, 10]],
   Hostel: [kettle, [220, 180, 140, 100]],
@@ -114,7 +120,10 @@ test('a saved segment is analysed against everyone', async () => {
     averageSpend: '7500.00',
   });
   assert.equal(insight.comparison.everyone.averageSpend, '3200.00');
-  assert.equal(insight.campaign.offer.productId, fridge.id);
+  assertFields(insight.campaign.offer, {
+    productId: filter.id,
+    merits: 'Fits 5 of their appliances',
+  });
 
   const slipping = await shop.post('/ai/customer-insight', {
     segment: 'slipping_away',

@@ -175,7 +175,7 @@ test('what goes together is learned from at least three other buyers', async () 
 test('a regular who misses two rounds is slipping away', async () => {
   const { shop, chen, kindsFor } = await openWithChen();
   const tv = await shop.stock('Vista TV', '2000', { qty: 1 });
-  for (const day of [189, 147, 105])
+  for (const day of [231, 189, 147, 105])
     await shop.sellOn(daysAgo(day), chen, [tv]);
   assert.deepEqual(await shop.on(daysAgo(21), kindsFor), []);
 

@@ -8,7 +8,7 @@ import { oneOfKind } from '../appliances.js';
 
 const HOLD = 'Shall I hold one for you?';
 
-const sentences = (...parts) => parts.filter(Boolean).join(' ');
+export const sentences = (...parts) => parts.filter(Boolean).join(' ');
 
 const aged = ({ line: { product }, age }, quote) => ({
   summary: `${capitalise(product.noun)} bought ${describeDays(age)} ago.`,
@@ -20,7 +20,7 @@ const WORDING = {
   replacement: aged,
   upgrade: aged,
   repairs: ({ line: { product }, jobs }, quote) => ({
-    summary: `${capitalise(product.noun)} repaired ${jobs.length} times in two years.`,
+    summary: `${capitalise(product.noun)} needed ${jobs.length} repairs in two years.`,
     pitch: `Your ${product.noun} has needed ${jobs.length} repairs, and a new one may serve you better. ${quote} ${HOLD}`,
   }),
   warranty: ({ line: { product }, endsOn }, quote) => ({

@@ -57,7 +57,7 @@ export function warrantyLeads(customer) {
   for (const line of customer.lines.filter(isAppliance)) {
     const endsOn = warrantyEndingSoon(line, customer.today);
     if (!endsOn) continue;
-    const wants = [...popularAndMissing(customer), accessoryFor(line)];
+    const wants = [accessoryFor(line), ...popularAndMissing(customer)];
     return [{ kind: 'warranty', endsOn, line, wants, standsAlone: true }];
   }
   return [];

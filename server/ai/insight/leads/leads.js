@@ -23,7 +23,7 @@ const TAKE_UP = {
   refill: 0.5,
   accessory: 0.25,
   together: 0.15,
-  slipping_away: 0.1,
+  slipping_away: 0.15,
   warranty: 0.08,
 };
 
@@ -44,8 +44,6 @@ export function findLeads(
   return FINDERS.flatMap(find => find(customer));
 }
 
-/** The price times the chance of a sale within a month, because of the call or anyway. */
-export function callValue(kind, price, prediction) {
-  const noSaleAnyway = (1 - (prediction?.chanceOfBuying ?? 0)) ** (1 / 6);
-  return price * (1 - (1 - TAKE_UP[kind]) * noSaleAnyway);
-}
+/** The price times the take-up, halved for the least likely buyer and raised by half for the likeliest. */
+export const callValue = (kind, price, prediction) =>
+  price * TAKE_UP[kind] * (prediction ? 0.5 + prediction.chanceOfBuying : 1);

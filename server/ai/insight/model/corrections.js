@@ -1,16 +1,19 @@
 // MBG/NBD sees only dates. Two small regressions learn, from the shop's own past,
 // how far it errs for big spenders, for those who are speeding up, and so on.
-import { deviation, mean, sum } from 'd3-array';
+import { deviation, max, mean, sum } from 'd3-array';
+import { gapsOf } from '../purchases.js';
 import { minimise } from './minimise.js';
 import { softplus } from './timing.js';
 
 const MOST_DEVIATIONS = 2.5;
+const FREQUENT_REPEATS = 5;
 const NEW_FOR_DAYS = 60;
 
 const MEASURES = {
   amount: buyer => Math.log1p(Math.max(buyer.average, 0)),
   breadth: buyer => Math.log(buyer.breadth),
   count: buyer => Math.log(buyer.count),
+  span: buyer => buyer.span,
 };
 
 export const scalesOf = buyers =>
@@ -35,6 +38,12 @@ function momentumOf({ timing, memory }, { purchases, repeats, age }) {
   return Math.log((lately + 2) / (usually + 2));
 }
 
+/** Above zero once a frequent buyer's silence outlasts every gap of theirs. */
+function latenessOf({ purchases, repeats, span, age }) {
+  if (repeats < FREQUENT_REPEATS) return 0;
+  return Math.tanh(Math.max((age - span) / max(gapsOf(purchases)) - 1, 0));
+}
+
 export function traitsOf(model, buyer) {
   // Capped, so that one huge buyer cannot bend the rest.
   const standard = name => {
@@ -47,7 +56,9 @@ export function traitsOf(model, buyer) {
     amount: standard('amount'),
     breadth: standard('breadth'),
     count: standard('count'),
+    span: standard('span'),
     momentum: momentumOf(model, buyer),
+    lateness: latenessOf(buyer),
     newness: Math.exp(-buyer.age / NEW_FOR_DAYS),
   };
 }
@@ -57,10 +68,12 @@ const CHANCE = {
   priors: {
     level: [0, 0.1],
     amount: [0.2, 0.1],
-    breadth: [0, 0.1],
+    breadth: [0.1, 0.1],
     count: [0, 0.1],
+    span: [0, 0.1],
     momentum: [0, 0.1],
     newness: [0, 0.1],
+    lateness: [0, 0.5],
   },
   loss: ({ logOdds, bought }, shift) =>
     softplus(bought > 0 ? -logOdds - shift : logOdds + shift),

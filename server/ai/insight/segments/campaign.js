@@ -1,44 +1,60 @@
-import { sort } from 'd3-array';
+import { groupThousands } from '@nameplate/common/currencies';
+import { CALL_REASONS } from '@nameplate/common/insight';
+import { sql } from '../../../db/sql.js';
 import { findProducts, toOffer } from '../calls/offers.js';
-import { quoteOf } from '../calls/wording.js';
-import { isAppliance } from '../histories.js';
+import { quoteOf, sentences } from '../calls/wording.js';
 
-const FAVOURITES = 10;
+const MOST_ACCESSORIES = 10;
+const MOST_REASONS = 3;
 
 const APPROACHES = {
-  best: ['Thank them with first pick', 'Thank you for choosing us so often.'],
+  best: ['Thank them', 'Thank you for choosing us so often.'],
   new: ['Welcome them back', 'Thank you for your first purchase with us.'],
   slipping_away: ['Win them back', 'It has been a while since we saw you.'],
   quiet: ['Remind them of the shop', 'Much is new since your last visit.'],
 };
 const KEEP_IN_TOUCH = ['Keep in touch', 'Thank you for shopping with us.'];
 
-/** One message for a whole segment, about a favourite of theirs that is in stock. */
-export async function campaignFor(context, { standing }, lines, priceRange) {
-  if (lines.length === 0) return null;
-  const favourites = sort(lines.filter(isAppliance), line => -line.qty).slice(
-    0,
-    FAVOURITES,
+async function describeReasons({ db }, members) {
+  const rows = await db.rows(
+    sql`select unnest(reasons) as reason, count(*) ${members} group by 1 order by 2 desc, 1 limit ${MOST_REASONS}`,
+    { replan: true },
   );
-  const want = {
-    productIds: favourites.map(line => line.productId),
-    price: priceRange.typical,
-  };
-  const [product] = (await findProducts(context, [want])).get(want);
-  const offer = product ? { ...toOffer(product), merits: '' } : null;
-  const [title, opening] = APPROACHES[standing] ?? KEEP_IN_TOUCH;
+  if (rows.length === 0) return 'None of them has anything falling due.';
+  const counts = rows.map(
+    ({ reason, count }) =>
+      `${CALL_REASONS[reason].toLowerCase()} (${groupThousands(count)})`,
+  );
+  return `The commonest openings: ${counts.join(', ')}.`;
+}
+
+/** The accessory in stock that fits most of what the members own. */
+async function widestFit(context, lines) {
+  const wants = await context.db.rows(sql`
+    select array[accessory_id] as product_ids, sum(qty)::bigint as units
+    from unnest(${lines.map(line => line.productId)}::uuid[], ${lines.map(line => line.qty)}::bigint[])
+      as owned (product_id, qty) join accessory_fits using (product_id)
+    group by accessory_id order by units desc, accessory_id limit ${MOST_ACCESSORIES}`);
+  const products = await findProducts(context, wants);
+  const want = wants.find(each => products.get(each).length > 0);
+  if (!want) return null;
+  const merits = `Fits ${groupThousands(want.units)} of their appliances`;
+  return { ...toOffer(products.get(want)[0]), merits };
+}
+
+/** One message for a whole segment. It offers no appliance, as some of them may just have bought one. */
+export async function campaignFor(context, { standing }, members, lines) {
   const { user, company } = context;
-  return {
-    title,
-    reason: offer
-      ? 'Of their best sellers in stock, this is the nearest to what they usually pay. Leave out whoever has just bought one.'
-      : 'None of the appliances that they favour is in stock.',
-    offer,
-    message: [
-      `Hello, it's ${user.name} at ${company.name}.`,
-      opening,
-      ...(offer ? [quoteOf(offer, company)] : []),
-      'Tell me if there is anything you need.',
-    ].join(' '),
-  };
+  const [title, opening] = APPROACHES[standing] ?? KEEP_IN_TOUCH;
+  const [reason, offer] = await Promise.all([
+    describeReasons(context, members),
+    widestFit(context, lines),
+  ]);
+  const message = sentences(
+    `Hello, it's ${user.name} at ${company.name}.`,
+    opening,
+    offer && quoteOf(offer, company),
+    'Tell me if there is anything you need.',
+  );
+  return { title, reason, offer, message };
 }

@@ -61,9 +61,10 @@ export async function segmentInsight(outer, asked) {
   const storeIds = rules.storeId ? [rules.storeId] : outer.storeIds;
   const context = { ...outer, storeIds };
   const study = await openProfiles(context);
+  const members = membersOf(context, study, rules);
   const [comparison, lines, categories, suggestions] = await Promise.all([
     compareWithEveryone(context, study, rules),
-    readLines(context, membersOf(context, study, rules)),
+    readLines(context, members),
     readCategories(context, membersOf(context, study)),
     listCalls(context, study, { rules, most: MOST_SUGGESTIONS }),
   ]);
@@ -89,7 +90,10 @@ export async function segmentInsight(outer, asked) {
     })),
     prediction: figures.chanceOfBuying === null ? null : figures,
     accuracy: describeAccuracy(study.findings),
-    campaign: await campaignFor(context, rules, lines, preferences.priceRange),
+    campaign:
+      lines.length > 0
+        ? await campaignFor(context, rules, members, lines)
+        : null,
     suggestions,
   };
 }

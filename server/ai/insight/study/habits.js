@@ -10,7 +10,7 @@ import { gapOf, purchasesOf } from '../purchases.js';
 
 const BEST_FROM_QUANTILE = 0.8;
 const LEAST_EXAMPLES = 3;
-const LEAST_FOLLOW_ON_SHARE = 0.15;
+const LEAST_SHARE = 0.15;
 const MOST_KINDS = 100;
 const MOST_FOLLOW_ONS = 3;
 const MOST_REFILLS = 300;
@@ -18,20 +18,31 @@ const MOST_REFILLS = 300;
 const commonest = (groups, most) =>
   sort(groups, ([, items]) => -items.length).slice(0, most);
 
-/** The kinds that buyers of `kind` added, then or later, more often than customers at large. */
-function followOnsOf(kind, owners, shareOwning) {
+/**
+ * Whoever buys much owns a bit of everything, so a pair must beat what popularity
+ * alone would give: by half again, and by more than luck explains.
+ */
+const beatsChance = (count, expected) =>
+  count >= Math.max(1.5 * expected, expected + 3 * Math.sqrt(expected));
+
+/** The kinds that buyers of `kind` tend to add, then or later. */
+function followOnsOf(kind, owners, popularity) {
   const added = owners.flatMap(owned =>
     [...owned.keys()].filter(
       other =>
-        other !== kind && owned.get(other).at(-1).day >= owned.get(kind)[0].day,
+        other !== kind &&
+        popularity.has(other) &&
+        owned.get(other).at(-1).day >= owned.get(kind)[0].day,
     ),
   );
-  const telling = [...groupBy(added, other => other)].filter(
-    ([other, { length }]) =>
-      length >= LEAST_EXAMPLES &&
-      length / owners.length >=
-        Math.max(shareOwning.get(other) ?? Infinity, LEAST_FOLLOW_ON_SHARE),
-  );
+  const allOthers = sum(popularity.values()) - popularity.get(kind);
+  function isTelling([other, { length: count }]) {
+    const share = count / owners.length;
+    if (count < LEAST_EXAMPLES || share < LEAST_SHARE) return false;
+    const expected = (added.length * popularity.get(other)) / allOthers;
+    return share > 0.5 || beatsChance(count, expected);
+  }
+  const telling = [...groupBy(added, other => other)].filter(isTelling);
   return commonest(telling, MOST_FOLLOW_ONS).map(([other, { length }]) => ({
     kind: other,
     buyers: length,
@@ -49,9 +60,7 @@ function kindsOf(histories) {
     groupBy(holdings, ({ kind }) => kind),
     MOST_KINDS,
   );
-  const shareOwning = new Map(
-    kinds.map(([kind, { length }]) => [kind, length / histories.length]),
-  );
+  const popularity = new Map(kinds.map(([kind, held]) => [kind, held.length]));
   return kinds.map(([kind, held]) => ({
     kind,
     buyers: held.length,
@@ -60,7 +69,7 @@ function kindsOf(histories) {
     followOns: followOnsOf(
       kind,
       held.map(({ owned }) => owned),
-      shareOwning,
+      popularity,
     ),
   }));
 }
@@ -75,7 +84,7 @@ function refillsOf(histories) {
   );
   const isUsedUp = ([, buyers]) =>
     sum(buyers, ({ gap }) => gap !== null) >=
-    Math.max(LEAST_EXAMPLES, LEAST_FOLLOW_ON_SHARE * buyers.length);
+    Math.max(LEAST_EXAMPLES, LEAST_SHARE * buyers.length);
   return commonest(
     [...groupBy(uses, use => use.productId)].filter(isUsedUp),
     MOST_REFILLS,

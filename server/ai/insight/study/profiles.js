@@ -1,11 +1,13 @@
 // A study keeps a row for each customer, so that overviews and lists are plain SQL.
 import { addDays } from '@nameplate/common/dates';
-import { unique } from '@nameplate/common/lists';
+import { indexBy, unique } from '@nameplate/common/lists';
 import { max } from 'd3-array';
 import { insertAll, sql } from '../../../db/sql.js';
 import { dayOf } from '../days.js';
 import { callValue } from '../leads/leads.js';
 import { profileOf } from '../profile.js';
+
+const BATCH_SIZE = 250;
 
 const SHAPE = {
   partyId: 'uuid',
@@ -60,13 +62,25 @@ function toRow({ history, leads, prediction, ...facts }, events) {
   });
 }
 
-/** `events` holds the rows of `eventsSince` by customer, read before the histories were. */
-export function insertProfiles({ db, today }, study, histories, events) {
+/**
+ * Reads the customers' histories with `read` and stores their profiles. `events`
+ * are the rows of `eventsSince`, which must have been read first. Two batches are
+ * under way at a time, so that the database and this thread both keep busy.
+ */
+export function writeProfiles({ db, today }, study, { ids, events, read }) {
   const day = dayOf(today);
-  const rows = histories.map(history =>
-    toRow(profileOf(history, study.findings, day), events),
-  );
-  return db.run(
-    sql`${insertAll('customer_profiles', rows, SHAPE, { studyId: study.id })} on conflict do nothing`,
-  );
+  const eventsById = indexBy(events, 'partyId');
+  let next = 0;
+  async function lane() {
+    while (next < ids.length) {
+      const histories = await read(ids.slice(next, (next += BATCH_SIZE)));
+      const rows = histories.map(history =>
+        toRow(profileOf(history, study.findings, day), eventsById),
+      );
+      await db.run(
+        sql`${insertAll('customer_profiles', rows, SHAPE, { studyId: study.id })} on conflict do nothing`,
+      );
+    }
+  }
+  return Promise.all([lane(), lane()]);
 }

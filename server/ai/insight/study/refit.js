@@ -1,5 +1,5 @@
 // Runs in a worker thread, on database connections of its own.
-import { indexBy } from '@nameplate/common/lists';
+import { addDays } from '@nameplate/common/dates';
 import { openDatabase } from '../../../db/database.js';
 import { assignments, sql, valuesOf } from '../../../db/sql.js';
 import { dayOf } from '../days.js';
@@ -7,10 +7,10 @@ import { readHistories } from '../histories.js';
 import { backtest, isEnoughHistory } from '../model/backtest.js';
 import { fitModel } from '../model/model.js';
 import { learnHabits } from './habits.js';
-import { eventsSince, insertProfiles, lockOf } from './profiles.js';
+import { eventsSince, lockOf, writeProfiles } from './profiles.js';
 
 const SAMPLE_SIZE = 5_000;
-const BATCH_SIZE = 200;
+const KEPT_DAYS = 30;
 
 async function learn(read, customerIds, today) {
   const stride = Math.ceil(customerIds.length / SAMPLE_SIZE);
@@ -24,19 +24,17 @@ async function learn(read, customerIds, today) {
   };
 }
 
-/** Two batches are under way at a time, so that the database and this thread both keep busy. */
-function inBatches(ids, work) {
-  let next = 0;
-  async function lane() {
-    while (next < ids.length) await work(ids.slice(next, (next += BATCH_SIZE)));
-  }
-  return Promise.all([lane(), lane()]);
-}
+/** Clears this study's profiles, and the studies of store sets that nobody looks at any more. */
+const clear = ({ company, today }, studyId) => sql`
+  with unused as (
+    delete from customer_studies
+    where company_id = ${company.id} and made_on < ${addDays(today, -KEPT_DAYS)} returning id)
+  delete from customer_profiles where study_id = any(array(select id from unused) || ${studyId}::bigint)`;
 
 /** Reads through `context` and writes in `transaction`, so others see the old study until it ends. */
 async function remake(context, transaction, { scope, stamp }) {
   const { db, company, today, now } = context;
-  const events = indexBy(await db.rows(eventsSince(context, today)), 'partyId');
+  const events = await db.rows(eventsSince(context, today));
   const { customerIds } = await db.row(sql`
     select coalesce(json_agg(id order by id), '[]') as customer_ids
     from parties where company_id = ${company.id} and type = 'customer'`);
@@ -48,12 +46,11 @@ async function remake(context, transaction, { scope, stamp }) {
   const { id } = await transaction.row(sql`
     insert into customer_studies ${valuesOf({ companyId: company.id, scope, ...made })}
     on conflict (scope) do update set ${assignments(made)} returning id`);
-  await transaction.run(
-    sql`delete from customer_profiles where study_id = ${id}`,
-  );
-  const writer = { db: transaction, today };
-  await inBatches(customerIds, async ids =>
-    insertProfiles(writer, { id, findings }, await read(ids), events),
+  await transaction.run(clear(context, id));
+  await writeProfiles(
+    { db: transaction, today },
+    { id, findings },
+    { ids: customerIds, events, read },
   );
   // The planner must know of a large study before the first request reads it.
   if (customerIds.length > SAMPLE_SIZE)

@@ -1,19 +1,20 @@
 // A study is what was learned from the sales of one set of stores. It lives in the
 // database, so every server process shares it and any of them may remake it.
 import { createHash } from 'node:crypto';
-import { addMinutes } from '@nameplate/common/dates';
-import { indexBy } from '@nameplate/common/lists';
+import { addDays, addMinutes } from '@nameplate/common/dates';
 import { jsonList, sql } from '../../../db/sql.js';
 import { atomically } from '../../../http/context.js';
+import { publish } from '../../../live/publish.js';
 import { inWorker } from '../../../workers.js';
 import { readHistories } from '../histories.js';
-import { eventsSince, insertProfiles, lockOf } from './profiles.js';
+import { eventsSince, lockOf, writeProfiles } from './profiles.js';
 
 // Below this many sales entries, each one changes what the shop's habits are.
 const YOUNG_SHOP_ENTRIES = 500;
 // Up to this many customers, a refit is quick enough to wait for.
 const SMALL_SHOP_CUSTOMERS = 5_000;
 const MINUTES_BETWEEN_REFITS = 5;
+const USABLE_FOR_DAYS = 7;
 
 const refitInWorker = inWorker(new URL('./refit.js', import.meta.url));
 const refitsByScope = new Map();
@@ -38,10 +39,10 @@ const readStudy = ({ db }, scope) =>
     sql`select id, scope, stamp, findings, made_on, made_at from customer_studies where scope = ${scope}`,
   );
 
-async function isSmall({ db }, study) {
-  return !(await db.row(sql`
-    select from customer_profiles where study_id = ${study.id} offset ${SMALL_SHOP_CUSTOMERS} limit 1`));
-}
+const willDoMeanwhile = ({ db, today }, study) =>
+  study.madeOn >= addDays(today, -USABLE_FOR_DAYS) &&
+  db.row(sql`
+    select from customer_profiles where study_id = ${study.id} offset ${SMALL_SHOP_CUSTOMERS} limit 1`);
 
 function refit({ db, company, storeIds, today, now }, wanted) {
   const { connection } = db;
@@ -60,7 +61,7 @@ function refit({ db, company, storeIds, today, now }, wanted) {
  * remade; a chain is answered from it meanwhile. Call it outside any transaction.
  */
 export async function openStudy(context) {
-  const { db, now, log } = context;
+  const { db, company, now, log } = context;
   const scope = scopeOf(context);
   const [study, { stamp }] = await Promise.all([
     readStudy(context, scope),
@@ -68,13 +69,16 @@ export async function openStudy(context) {
   ]);
   if (study?.stamp === stamp) return study;
 
-  if (!study || (await isSmall(context, study))) {
+  if (!study || !(await willDoMeanwhile(context, study))) {
+    // A refit that is under way may have started before the latest change.
+    await refitsByScope.get(scope);
     await refit(context, { scope, stamp });
     return readStudy(context, scope);
   }
   if (addMinutes(study.madeAt, MINUTES_BETWEEN_REFITS) <= now) {
-    refit(context, { scope, stamp }).catch(error =>
-      log.error({ stack: error.stack }, 'refit failed'),
+    refit(context, { scope, stamp }).then(
+      () => publish(context, [{ companyId: company.id, topic: 'insight' }]),
+      error => log.error({ stack: error.stack }, 'refit failed'),
     );
   }
   return study;
@@ -87,11 +91,11 @@ async function catchUp(context, study, behind) {
   );
   if (!isFree) return;
   const ids = behind.map(row => row.partyId);
-  const histories = await readHistories(context, ids);
   await db.run(
     sql`delete from customer_profiles where study_id = ${study.id} and party_id = any(${ids})`,
   );
-  await insertProfiles(context, study, histories, indexBy(behind, 'partyId'));
+  const read = batch => readHistories(context, batch);
+  await writeProfiles(context, study, { ids, events: behind, read });
 }
 
 /** The study, with the profiles of those who have bought since brought up to date. */

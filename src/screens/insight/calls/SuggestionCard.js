@@ -1,13 +1,10 @@
-import { isPositive } from '@nameplate/common/money';
 import { useNavigation } from '@react-navigation/native';
 import Barcode from 'lucide-react-native/icons/barcode';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Copy from 'lucide-react-native/icons/copy';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chips';
@@ -40,13 +37,12 @@ function Evidence({ evidence }) {
   );
 }
 
-/** A suggestion for one customer, or a segment's campaign, which has no customer or evidence. */
+/** A suggestion for one customer, or a segment's campaign, which has no kind or evidence. */
 export function SuggestionCard({ suggestion }) {
   const { navigate } = useNavigation();
   const format = useFormat();
   const { primary, secondary } = useSuggestionSteps(suggestion);
-  const { kind, title, reason, evidence, offer, message, customer } =
-    suggestion;
+  const { kind, title, reason, evidence, offer, message } = suggestion;
   const aside = offer ? (
     <Pill tone="good" label={`${format.count(offer.available)} in stock`} />
   ) : (
@@ -64,11 +60,6 @@ export function SuggestionCard({ suggestion }) {
           value={format.shortMoney(offer.price)}
           onPress={() => navigate('Product', { id: offer.productId })}
         />
-      )}
-      {customer && isPositive(customer.overdueDebt) && (
-        <Banner icon={CircleAlert} tone="bad">
-          {format.money(customer.overdueDebt)} is overdue.
-        </Banner>
       )}
       <Text selectable style={styles.message}>
         {message}

@@ -1,12 +1,17 @@
+import { ZERO, isPositive } from '@nameplate/common/money';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
+import { useFormat } from '../../../utils/useFormat';
 import { SuggestionCard } from './SuggestionCard';
 
 /** One customer's suggestions, or why there are none. */
 export function Suggestions({ customer, suggestions, action }) {
+  const format = useFormat();
+  const overdueDebt = suggestions[0]?.customer.overdueDebt ?? ZERO;
   return (
     <>
       <SectionTitle action={action}>
@@ -14,6 +19,11 @@ export function Suggestions({ customer, suggestions, action }) {
           ? 'Suggested next steps'
           : 'Suggested next step'}
       </SectionTitle>
+      {isPositive(overdueDebt) && (
+        <Banner icon={CircleAlert} tone="bad">
+          They owe {format.money(overdueDebt)} that is overdue.
+        </Banner>
+      )}
       {suggestions.map((suggestion, index) => (
         <SuggestionCard key={index} suggestion={suggestion} />
       ))}

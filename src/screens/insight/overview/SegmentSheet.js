@@ -1,16 +1,15 @@
-import { STANDINGS } from '@nameplate/common/insight';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/Button';
 import { ListRow, RowCard } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { AllowanceNote } from '../../../components/ai/AllowanceNote';
 import { useSession } from '../../../store/session';
-import { useFormat } from '../../../utils/useFormat';
+import { useFigures } from '../useFigures';
 
 /** Picks the segment to analyse. Empty standings are left out, as a call would be wasted on them. */
 export function SegmentSheet({ toggle, overview, saved }) {
   const { navigate } = useNavigation();
-  const format = useFormat();
+  const format = useFigures();
   const storeId = useSession(session => session.storeId);
   const groups = [overview.everyone, ...overview.standings];
 
@@ -27,7 +26,7 @@ export function SegmentSheet({ toggle, overview, saved }) {
           .map(({ standing, customers }) => (
             <ListRow
               key={standing ?? 'all'}
-              title={`${STANDINGS[standing] ?? 'All'} customers`}
+              title={format.segment({ standing })}
               value={format.count(customers)}
               onPress={() =>
                 leaveFor('Insight', { segment: { standing, storeId } })

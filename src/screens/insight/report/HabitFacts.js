@@ -11,7 +11,7 @@ export function HabitFacts({ insight }) {
   const { purchases, firstPurchaseOn, lastPurchaseOn, typicalGapDays } =
     insight.purchaseFrequency;
   const prices = unique(
-    [priceRange.low, priceRange.high].map(format.shortMoney),
+    [priceRange.low, priceRange.high].map(format.wholeMoney),
   );
 
   return (

@@ -25,7 +25,7 @@ export function ComparisonCard({ name, comparison: { segment, everyone } }) {
   const rows = [
     ['Bought again', 'repeatPurchaseRate', format.percent],
     ['Typical gap', 'typicalGapDays', format.days],
-    ['Average spend', 'averageSpend', format.shortMoney],
+    ['Average spend', 'averageSpend', format.wholeMoney],
     ['Chance of buying', 'chanceOfBuying', format.percent],
   ].filter(([, field]) => everyone[field] !== null);
 

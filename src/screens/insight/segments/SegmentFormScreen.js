@@ -73,6 +73,11 @@ export function SegmentFormScreen({ route, navigation }) {
           label="Brand owned"
           options={anyOf(labels?.brands)}
         />
+        <NumberField
+          form={form}
+          name="firstYear"
+          label="Year of first purchase"
+        />
       </Card>
       <Card title="Spent in all">
         <Row align="flex-start">
@@ -95,11 +100,6 @@ export function SegmentFormScreen({ route, navigation }) {
             label="Fewer than"
           />
         </Row>
-        <NumberField
-          form={form}
-          name="firstYear"
-          label="Year of first purchase"
-        />
       </Card>
       <Card>
         <TextField
