@@ -15,7 +15,11 @@ export function inWorker(moduleUrl) {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_MS,
-    resourceLimits: { maxYoungGenerationSizeMb: 12 },
+    // Under limits V8 collects sooner, which keeps the thread far smaller than they are.
+    resourceLimits: {
+      maxYoungGenerationSizeMb: 12,
+      maxOldGenerationSizeMb: 512,
+    },
   });
   return async input => {
     if (pool.queueSize >= MOST_WAITING)

@@ -58,7 +58,7 @@ export const completion = z
     when: ({ issues }) => issues.length === 0,
   });
 
-export const cancellation = z.object({ reason: requiredText(300) });
+export { voiding as cancellation } from './documents.js';
 
 export const jobQuery = listQuery.extend({
   status: z.enum(['open', ...Object.keys(JOB_STATUS_LABELS)]).optional(),

@@ -38,12 +38,6 @@ export const SUMMARY_FIELDS = sql`
   ${nameFrom('parties', 'j.customer_id')} as customer_name,
   ${nameFrom('users', 'j.technician_id')} as technician_name`;
 
-const searchFilter = (q, companyId) => sql`and j.id in (
-  select id from service_jobs where ${matches(sql`search_text`, q)}
-  union all
-  select named.id from parties p join service_jobs named on named.customer_id = p.id
-  where p.company_id = ${companyId} and ${matches(sql`p.search_text`, q)})`;
-
 /** Work to do is listed soonest first, and history latest first. */
 export function listJobs({ db, company, storeIds }, query) {
   const { q, status, technicianId, customerId } = query;
@@ -53,7 +47,7 @@ export function listJobs({ db, company, storeIds }, query) {
       ${when(status, status === 'open' ? sql`and j.is_open` : sql`and j.status = ${status}`)}
       ${when(technicianId, sql`and j.technician_id = ${technicianId}`)}
       ${when(customerId, sql`and j.customer_id = ${customerId}`)}
-      ${when(q, searchFilter(q, company.id))}`;
+      and ${matches(sql`j.search_text`, q)}`;
   return page(db, select, query, {
     orderBy: { listedAt: 'j.listed_at', id: 'j.id' },
     descending: [undefined, 'done', 'cancelled'].includes(status),
@@ -86,7 +80,8 @@ export async function getJob(context, id) {
     ...job,
     warrantyUntil:
       unit && !objection ? withWarranty(unit, company).warrantyUntil : null,
-    objection: job.isOpen && objection ? objection.message : null,
+    objection:
+      job.isOpen && !job.startedAt && objection ? objection.message : null,
     ratingUrl: awaitsRating ? ratingUrl(context, job.ratingToken) : null,
   };
 }

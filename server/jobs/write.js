@@ -37,12 +37,13 @@ export async function guardedUnit(context, job) {
   return unit;
 }
 
-function derivedFields({ number, phone, serial, appliance }, unit) {
+function derivedFields({ number, customerId, phone, serial, appliance }, unit) {
   const name = appliance || unit?.productName || '';
   return {
     serialUnitId: unit?.id ?? null,
     appliance: name,
-    searchText: searchText(number, phone, serial, name),
+    searchText: sql`(
+      select ${searchText(number, phone, serial, name)} || ' ' || search_text from parties where id = ${customerId})`,
   };
 }
 
@@ -77,8 +78,10 @@ export async function insertJob(context, fields, unit) {
 
 export async function updateJob(context, before, change) {
   const job = { ...before, ...change };
-  // Cancelling is the way out of a job that the guard refuses.
-  const unit = await (job.status === 'cancelled'
+  // A job that the guard refuses can be cancelled, and work that has begun can be finished.
+  const isPastGuard =
+    job.status === 'cancelled' || before.status === 'in_progress';
+  const unit = await (isPastGuard
     ? lockSoldUnit(context, job.serialUnitId && job.serial)
     : guardedUnit(context, job));
   const stored = await context.db.row(sql`

@@ -33,6 +33,7 @@ export function createClient(url, token) {
     call('GET')(query ? `${path}?${new URLSearchParams(query)}` : path);
 
   return {
+    url,
     token,
     request,
     get,

@@ -90,6 +90,8 @@ const styles = StyleSheet.create({
     width: 70,
     height: 70,
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.line,
     borderRadius: radius.control,
     backgroundColor: colors.field,
   },

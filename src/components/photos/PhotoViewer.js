@@ -9,7 +9,8 @@ import { useSave } from '../../api/useSave';
 import { colors, space } from '../../theme';
 import { useFormat } from '../../utils/useFormat';
 import { useToggle } from '../../utils/useToggle';
-import { Dialog } from '../Dialog';
+import { ButtonPair } from '../ButtonPair';
+import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
 import { Text } from '../Text';
@@ -30,7 +31,7 @@ export function PhotoViewer({ photos, index, canRemove, onShow }) {
   });
   const stepTo = other => ({
     color: colors.white,
-    disabled: !other,
+    disabled: !other || removing.isOpen,
     onPress: () => onShow(other.id),
   });
 
@@ -72,24 +73,25 @@ export function PhotoViewer({ photos, index, canRemove, onShow }) {
             {...stepTo(photos[index + 1])}
           />
         </Row>
+        {removing.isOpen && (
+          <Card title="Remove this photo for good?" style={styles.question}>
+            <ButtonPair
+              secondary={{ label: 'Keep it', onPress: removing.close }}
+              primary={{
+                label: 'Remove',
+                isBusy: remove.isPending,
+                onPress: remove.mutate,
+              }}
+            />
+          </Card>
+        )}
       </View>
-      <Dialog
-        toggle={removing}
-        icon={Trash}
-        tone="bad"
-        title="Remove this photo?"
-        message="It cannot be brought back."
-        primary={{
-          label: 'Remove',
-          isBusy: remove.isPending,
-          onPress: remove.mutate,
-        }}
-      />
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: colors.text },
+  question: { margin: space.md },
   bar: { padding: space.xs },
 });

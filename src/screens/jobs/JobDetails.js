@@ -4,8 +4,7 @@ import { Card } from '../../components/Card';
 import { Fact, Facts } from '../../components/Facts';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
-import { useDevice } from '../../store/device';
-import { showError } from '../../utils/toast';
+import { callPhone } from '../../utils/handOver';
 import { useFormat } from '../../utils/useFormat';
 import { JobStatusPill } from './JobStatusPill';
 import { timeFactOf } from './wording';
@@ -13,9 +12,6 @@ import { timeFactOf } from './wording';
 export function VisitCard({ job }) {
   const { push } = useNavigation();
   const format = useFormat();
-  const links = useDevice(device => device.links);
-  const call = () =>
-    links.call(job.phone).catch(error => showError(error.message));
   return (
     <Card
       title={job.number}
@@ -27,7 +23,11 @@ export function VisitCard({ job }) {
           value={job.customerName}
           onPress={() => push('Party', { id: job.customerId })}
         />
-        <Fact label="Phone" value={job.phone} onPress={call} />
+        <Fact
+          label="Phone"
+          value={job.phone}
+          onPress={() => callPhone(job.phone)}
+        />
         <Fact label="Address" value={job.address} wide />
         <Fact label="Technician" value={job.technicianName ?? 'Not assigned'} />
         <Fact {...timeFactOf(job, format)} />

@@ -60,8 +60,12 @@ function JobForm({
       <Card title="Work">
         <TextField form={form} name="note" label="What is wanted" multiline />
         <MoneyField form={form} name="fee" label="Expected fee" />
-        {isNew && <TimeField form={form} name="scheduledAt" />}
       </Card>
+      {isNew && (
+        <Card title="When it is wanted">
+          <TimeField form={form} name="scheduledAt" />
+        </Card>
+      )}
     </FormScreen>
   );
 }

@@ -10,7 +10,7 @@ import { Loaded } from '../../components/States';
 import { StoreChoice, useStoreChoice } from '../../components/StoreChoice';
 import { Text } from '../../components/Text';
 import { useSession } from '../../store/session';
-import { shareText } from './shareText';
+import { shareText } from '../../utils/handOver';
 
 export function RepairLinkScreen() {
   const company = useSession(session => session.company);

@@ -11,7 +11,7 @@ import { useFormat } from '../../utils/useFormat';
 import { useToggle } from '../../utils/useToggle';
 
 const USUAL_START = '09:00';
-const HALF_HOURS = Array.from({ length: 32 }, (_, index) => {
+const HALF_HOURS = Array.from({ length: 35 }, (_, index) => {
   const time = calendar(0)
     .hour(6)
     .add(index * 30, 'minute')

@@ -1,22 +1,14 @@
-import { cancellation } from '@nameplate/common/schemas/jobs';
 import Ban from 'lucide-react-native/icons/ban';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { api } from '../../api/client';
 import { useSave } from '../../api/useSave';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { TextField } from '../../components/forms/fields';
-import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import { ReasonDialog } from '../../components/ReasonDialog';
 import { useToggle } from '../../utils/useToggle';
 
 export function CancelButton({ job }) {
   const dialog = useToggle();
-  const form = useSchemaForm(cancellation, { reason: '' });
-  const cancel = useSave(values => api.post(`/jobs/${job.id}/cancel`, values), {
-    form,
-    done: 'Job cancelled',
-    onSuccess: dialog.close,
-  });
   return (
     <>
       <Button
@@ -25,21 +17,16 @@ export function CancelButton({ job }) {
         label="Cancel this job"
         onPress={dialog.open}
       />
-      <Dialog
+      <ReasonDialog
         toggle={dialog}
         icon={Ban}
-        tone="bad"
         title="Cancel this job?"
         message="No fee is charged. A manager can reopen it."
+        path={`/jobs/${job.id}/cancel`}
+        confirmLabel="Cancel job"
         secondary={{ label: 'Keep it' }}
-        primary={{
-          label: 'Cancel job',
-          isBusy: cancel.isPending,
-          onPress: form.handleSubmit(values => cancel.mutate(values)),
-        }}
-      >
-        <TextField form={form} name="reason" label="Reason" />
-      </Dialog>
+        done="Job cancelled"
+      />
     </>
   );
 }

@@ -4,7 +4,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { api } from '../../api/client';
 import { useSave } from '../../api/useSave';
 import { useSession } from '../../store/session';
-import { shareText } from './shareText';
+import { shareText } from '../../utils/handOver';
 
 /** The pair of buttons at the foot of a job: whatever moves it on, if this user may. */
 export function useNextSteps(job) {

@@ -97,7 +97,9 @@ test('a repair is guarded like a return: the store first, then the customer', as
   await assert.rejects(addJob(shop, zhou, atNorth), {
     message: 'Sold to another customer',
   });
-  await addJob(shop, chen, { ...atNorth, note: 'No picture' });
+  const job = await startRepair({ ...shop, ...north }, chen, 'A1');
+  await shop.patch('/company', { crossStoreReturns: false });
+  await takeStep(shop, job, 'complete', { fee: '0' });
 
   const { events } = await (await shop.hire('sales')).trace('A1');
   assert.deepEqual(Object.keys(events.at(-1)), [
