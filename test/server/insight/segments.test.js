@@ -179,7 +179,7 @@ test('twenty customers with no repeats get facts and no prediction', async () =>
 
 test('an established shop is predicted, tested, and kept current between refits', async () => {
   const busy = await openShopWithPast(server);
-  const basket = Array(8).fill(await busy.stock('Bulb', '10'));
+  const basket = Array(9).fill(await busy.stock('Bulb', '10'));
   const customers = [];
   for (let index = 0; index < 30; index++) {
     customers.push(await busy.addCustomer());
@@ -202,18 +202,18 @@ test('an established shop is predicted, tested, and kept current between refits'
   const loyal = (await busy.insightOn(customers[0])).prediction;
   const once = (await busy.insightOn(customers[29])).prediction;
   assert.ok(loyal.chanceOfBuying > 2 * once.chanceOfBuying);
-  assert.ok(Math.abs(loyal.expectedSpend / loyal.expectedPurchases - 80) < 4);
+  assert.ok(Math.abs(loyal.expectedSpend / loyal.expectedPurchases - 90) < 4);
 
   const refit = await lastRefit();
   const sale = await busy.sellOn(TODAY, await busy.addCustomer(), basket);
   assertFields((await overview()).everyone, {
     customers: 31,
-    spent: '4880.00',
+    spent: '5490.00',
   });
   await busy.voidDocument(sale);
   assertFields((await overview()).everyone, {
     customers: 30,
-    spent: '4800.00',
+    spent: '5400.00',
   });
   assert.deepEqual(await lastRefit(), refit);
 });

@@ -9,6 +9,8 @@ import { inWorker } from '../../../workers.js';
 import { readHistories } from '../histories.js';
 import { eventsSince, lockOf, writeProfiles } from './profiles.js';
 
+// Raise it when the shape of the findings changes, so that no release reads another's.
+const FORMAT = 1;
 // Below this many sales entries, each one changes what the shop's habits are.
 const YOUNG_SHOP_ENTRIES = 500;
 // Up to this many customers, a refit is quick enough to wait for.
@@ -21,7 +23,7 @@ const refitsByScope = new Map();
 
 const scopeOf = ({ company, storeIds }) =>
   createHash('sha256')
-    .update([company.id, ...storeIds].sort().join())
+    .update([FORMAT, company.id, ...storeIds].sort().join())
     .digest('base64url');
 
 const stampOf = ({ company, storeIds, today }) => sql`
