@@ -119,8 +119,8 @@ export function Sheet(props) {
 
   if (!panelKey) return null;
   return (
-    <Portal>
-      <Panel key={panelKey} {...props} />
+    <Portal key={panelKey}>
+      <Panel {...props} />
     </Portal>
   );
 }
