@@ -23,4 +23,13 @@ createRoot(document.getElementById('phone')).render(
     <Microphone />
   </>,
 );
-createRoot(document.getElementById('panel')).render(<Panel />);
+
+const panel = document.getElementById('panel');
+createRoot(panel).render(<Panel />);
+
+// An open modal would pull the focus back out of the panel.
+addEventListener(
+  'focus',
+  event => event.composedPath().includes(panel) && event.stopPropagation(),
+  { capture: true },
+);

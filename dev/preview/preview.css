@@ -27,6 +27,11 @@ body {
   overflow: clip;
 }
 
+/* Focusing a box in a sheet that is still sliding in would scroll the sheet's frame. */
+#phone [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 #panel {
   display: none;
 }
@@ -40,14 +45,25 @@ body {
     background: #d9dee5;
   }
 
-  #phone {
-    grid-column: 2;
+  /* Each modal is a div at the end of the body, which this keeps within the phone. */
+  #phone,
+  body > div {
+    grid-area: 1 / 2;
     height: min(844px, 100vh - 32px);
     border-radius: 24px;
+    contain: paint;
+  }
+
+  body > div:not(:has([aria-modal])) {
+    pointer-events: none;
+  }
+
+  #phone {
     box-shadow: 0 12px 40px rgb(17 24 39 / 25%);
   }
 
   #panel {
     display: block;
+    grid-area: 1 / 3;
   }
 }

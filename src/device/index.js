@@ -9,7 +9,7 @@ import { pickPhoto, takePhoto } from './photos';
 import { share } from './share';
 import { listen } from './speech';
 
-/** What a phone can do. docs/phone.md describes each part, and how to add `billing`. */
+/** What a phone can do. docs/phone.md describes each part. */
 export const device = {
   server: { url: SERVER_URL },
   storage: createAsyncStorage('nameplate'),
