@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { blankDraft, copying, following } from '../../src/store/editor/draft';
+import { faultIn } from '../../src/store/editor/faults';
 import { figuresOf, needsParty, settled } from '../../src/store/editor/figures';
 import {
   addProduct,
@@ -257,6 +258,15 @@ describe('figures', () => {
       paid: '0.00',
       refund: '85.00',
     });
+  });
+
+  test('slips are caught before a draft is queued', () => {
+    const faultOf = draft => faultIn(draft, figuresOf(draft));
+    const draft = addProduct(blank('sale', { isPaidInFull: false }), cable);
+    expect(faultOf(draft)).toBeNull();
+    expect(faultOf(addProduct(draft, tv)).line).toBe(2);
+    for (const field of ['discount', 'subsidyAmount', 'paid'])
+      expect(faultOf({ ...draft, [field]: '25.01' }).field).toBe(field);
   });
 
   test('a walk-in can neither owe nor own a serial', () => {

@@ -14,7 +14,7 @@ import { SerialSheet } from './SerialSheet';
 import { TotalsCard } from './TotalsCard';
 import { useScrollToRefusal } from './useScrollToRefusal';
 
-function Form({ draft, figures, scanning }) {
+function Form({ draft, figures, onScan }) {
   const { open: openSheet, ...sheet } = useToggle();
   // The line whose sheet was last opened, and for its serials, which `field` of it.
   const [slot, setSlot] = useState({});
@@ -41,7 +41,7 @@ function Form({ draft, figures, scanning }) {
             <HeadingCard draft={draft} partyName={figures.partyName} />
           </>
         }
-        tools={<LineTools draft={draft} onScan={scanning.open} />}
+        tools={<LineTools draft={draft} onScan={onScan} />}
         below={
           <>
             {hasLines && priceFieldOf(draft) && (
@@ -76,11 +76,11 @@ function Form({ draft, figures, scanning }) {
         draft={draft}
         line={line}
         field={slot.field}
-        onScan={scanning.open}
+        onScan={onScan}
       />
     </>
   );
 }
 
 /** It is not drawn again while the scanner covers it. */
-export const DraftForm = memo(Form, (_, next) => next.scanning.isOpen);
+export const DraftForm = memo(Form, (_, next) => next.isScanning);

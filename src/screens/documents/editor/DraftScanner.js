@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPES, priceFieldOf } from '@nameplate/common/documentTypes';
+import { DOCUMENT_TYPES } from '@nameplate/common/documentTypes';
 import { resolveCode } from '../../../api/codes';
 import { Scanner } from '../../../components/scanner/Scanner';
 import { useEditorStore } from '../../../store/editor';
@@ -6,7 +6,6 @@ import { following } from '../../../store/editor/draft';
 import { applyScan } from '../../../store/editor/scanning';
 import { useSession } from '../../../store/session';
 import { nounOf } from '../../../utils/documentNames';
-import { useFormat } from '../../../utils/useFormat';
 import { sizeOf } from '../standing';
 import { readDocument } from './loadDraft';
 
@@ -19,9 +18,8 @@ async function scanDocument({ draft, edit }, { id, number, type }) {
   return { tone: 'good', message: `Filled in from ${number}` };
 }
 
-export function DraftScanner({ toggle, draft, total }) {
+export function DraftScanner({ toggle, draft }) {
   const store = useEditorStore();
-  const format = useFormat();
 
   async function scan(code) {
     const found = await resolveCode(code);
@@ -37,12 +35,11 @@ export function DraftScanner({ toggle, draft, total }) {
     return { tone: outcome.tone, message: outcome.message };
   }
 
-  const summary = [sizeOf(draft), priceFieldOf(draft) && format.money(total)];
   return (
     <Scanner
       toggle={toggle}
       title={`Scan into this ${nounOf(draft)}`}
-      summary={summary.filter(Boolean).join(' · ')}
+      summary={sizeOf(draft)}
       onCode={scan}
     />
   );

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { Screen } from '../../../components/Screen';
 import { useIsOnline } from '../../../store/connection';
 import { useEditor } from '../../../store/editor';
@@ -14,12 +14,7 @@ import { useFigures } from './useFigures';
 import { useKeeping } from './useKeeping';
 import { usePosting } from './usePosting';
 
-export function Editor({ isNew }) {
-  const scanning = useToggle();
-  const latest = useEditor(editor => editor.draft);
-  // A scan is confirmed first, and the document priced afterwards.
-  const deferred = useDeferredValue(latest);
-  const draft = scanning.isOpen ? deferred : latest;
+function DraftScreen({ draft, isNew, isScanning, onScan }) {
   const isOnline = useIsOnline();
   const figures = useFigures(draft);
   const keeping = useKeeping(draft, figures);
@@ -50,10 +45,34 @@ export function Editor({ isNew }) {
         onPress: posting.begin,
       }}
     >
-      <DraftForm draft={draft} figures={figures} scanning={scanning} />
-      <DraftScanner toggle={scanning} draft={latest} total={figures.total} />
+      <DraftForm
+        draft={draft}
+        figures={figures}
+        isScanning={isScanning}
+        onScan={onScan}
+      />
       <PostingSteps draft={draft} figures={figures} posting={posting} />
       <DiscardDialog toggle={discarding} draft={draft} />
     </Screen>
+  );
+}
+
+export function Editor({ isNew }) {
+  const scanning = useToggle();
+  const { isOpen: isScanning, open: onScan } = scanning;
+  const latest = useEditor(editor => editor.draft);
+  // A scan is confirmed first. Pricing and keeping a long document come after.
+  const deferred = useDeferredValue(latest);
+  const draft = isScanning ? deferred : latest;
+  // Not memo(), inside which React 19.2 leaves useEffectEvent stale.
+  const screen = useMemo(
+    () => <DraftScreen {...{ draft, isNew, isScanning, onScan }} />,
+    [draft, isNew, isScanning, onScan],
+  );
+  return (
+    <>
+      {screen}
+      <DraftScanner toggle={scanning} draft={latest} />
+    </>
   );
 }

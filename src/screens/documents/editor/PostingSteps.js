@@ -6,7 +6,7 @@ import { withParty } from '../../../store/editor/draft';
 import { CountReview } from './CountReview';
 import { PostDialog } from './PostDialog';
 
-/** A sheet reports that it has closed only once the next step is showing, which must stay. */
+/** One step as a toggle. Closing it leaves alone a later step that is already showing. */
 function useStep({ step, setStep }, name) {
   const close = useCallback(
     () => setStep(current => (current === name ? null : current)),

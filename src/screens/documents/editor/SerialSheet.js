@@ -38,7 +38,8 @@ function SerialEntry({ toggle, draft, line, field, onScan }) {
   // However the sheet is closed, what was typed goes onto the line.
   const keepTyped = useEffectEvent(addTyped);
   useEffect(() => {
-    if (!toggle.isOpen) keepTyped();
+    if (!toggle.isOpen) return undefined;
+    return () => keepTyped();
   }, [toggle.isOpen]);
 
   function scan() {

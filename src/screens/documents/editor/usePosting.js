@@ -3,10 +3,13 @@ import { postOrQueue } from '../../../api/posting';
 import { useSave } from '../../../api/useSave';
 import { useIsOnline } from '../../../store/connection';
 import { useEditorStore } from '../../../store/editor';
+import { faultIn } from '../../../store/editor/faults';
 import { needsParty, settled } from '../../../store/editor/figures';
 import { isCount } from '../../../store/editor/lines';
 import { showError } from '../../../utils/toast';
 import { previewOf } from './useFigures';
+
+const NO_LINES = { message: 'Add at least one line.' };
 
 /**
  * Leads from the main button to a posted or queued document, through those steps
@@ -39,9 +42,18 @@ export function usePosting(draft, figures) {
   }
 
   function begin() {
-    if (draft.lines.length === 0) showError('Add at least one line.');
-    else if (needsParty(draft, figures)) setStep('party');
-    else proceed();
+    const fault =
+      draft.lines.length === 0
+        ? NO_LINES
+        : !isOnline && faultIn(draft, figures);
+    if (fault) {
+      showError(fault.message);
+      stop(fault);
+    } else if (needsParty(draft, figures)) {
+      setStep('party');
+    } else {
+      proceed();
+    }
   }
 
   const isPreparing = review.isPending || (post.isPending && !step);
