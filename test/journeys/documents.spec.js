@@ -129,7 +129,7 @@ test('fifty units are received with no tap between scans, kept as a draft, and v
   expect((await shop.stockOf(tv)).qty).toBe(0);
 });
 
-test('bundles are assembled from scanned parts, under made-up serials', async ({
+test('bundles are assembled from scanned parts under made-up serials, and taken apart', async ({
   phone,
 }) => {
   const shop = await openShop(server);
@@ -158,7 +158,15 @@ test('bundles are assembled from scanned parts, under made-up serials', async ({
     [handset, cover, bundle].map(product => shop.stockOf(product)),
   );
   expect(levels.map(level => level.qty)).toEqual([3, 3, 2]);
-  expect((await shop.trace('P4')).insideOf.productName).toBe('Starter kit');
+  const { insideOf } = await shop.trace('P4');
+  expect(insideOf.productName).toBe('Starter kit');
+
+  await phone.tap('Back');
+  await phone.tap('Disassembly', 'tab');
+  await phone.tap('New disassembly');
+  await scanCodes(phone, [insideOf.serial]);
+  await postAndView(phone);
+  expect((await shop.trace('P4')).insideOf).toBeNull();
 });
 
 test('a count survives trade and a restart, and a line that another count adjusted is counted again', async ({

@@ -11,13 +11,13 @@ import {
 } from '@nameplate/common/money';
 import { priceDraft } from '@nameplate/common/pricing';
 
+const isComingBack = ({ type }) =>
+  ['sold', 'loaned'].includes(DOCUMENT_TYPES[type].serials);
+
 /** A return finds its prices and its party by serial, and a deposit may have been spent since. */
 export const needsPreview = draft =>
   draft.lines.length > 0 &&
   (isComingBack(draft) || draft.sources.length > 0 || draft.useCredit);
-
-export const isComingBack = ({ type }) =>
-  ['sold', 'loaned'].includes(DOCUMENT_TYPES[type].serials);
 
 /** Until told otherwise, the counter settles on the spot, and suppliers send a bill. */
 function isPaidInFull(draft) {

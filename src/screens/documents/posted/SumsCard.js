@@ -4,6 +4,7 @@ import { AmountRow } from '../../../components/AmountRow';
 import { Card } from '../../../components/Card';
 import { useFormat } from '../../../utils/useFormat';
 import { SumRow } from '../lines/SumRow';
+import { isRefunded } from '../standing';
 
 /** What later receipts, payments and returns have taken off a sale or purchase. */
 const settledSince = ({
@@ -24,7 +25,11 @@ function Settlement({ document }) {
     <>
       <SumRow label="Subsidy" amount={document.subsidyAmount} />
       <SumRow
-        label="Deposit or credit used"
+        label={
+          isRefunded(document)
+            ? 'Set against what was owed'
+            : 'Deposit or credit used'
+        }
         amount={subtract(document.creditUsed, document.refund)}
       />
       <SumRow
