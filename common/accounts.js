@@ -47,7 +47,7 @@ export const statementTotals = ({ opening, charged, credited, closing }) => [
   { label: 'Charged', amount: charged },
   { label: 'Paid or credited', amount: negate(credited) },
   {
-    label: isNegative(closing) ? 'Closing credit' : 'Closing balance due',
+    label: isNegative(closing) ? 'Closing credit' : 'Closing balance',
     amount: abs(closing),
     isTotal: true,
   },

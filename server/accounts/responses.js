@@ -71,6 +71,7 @@ export const voucherSummary = z.object({
 
 export const voucher = voucherSummary.extend({
   setAgainst: z.array(explained),
+  advance: money.nullable().describe('What it left over as credit'),
   createdAt: string,
   createdByName: string,
   reversedByName: maybeString,

@@ -46,6 +46,8 @@ export function listVouchers(context, query) {
 export async function getVoucher(context, id) {
   const voucher = await context.db.row(sql`
     select ${SUMMARY_FIELDS}, ${SET_AGAINST} as set_against,
+      (select -sum(amount) from party_entries
+       where cause_id = v.id and against_id = v.id and kind = 'payment' and not is_reversal) as advance,
       ${nameFrom('users', 'v.created_by')} as created_by_name,
       ${nameFrom('users', 'v.reversed_by')} as reversed_by_name
     from vouchers v where v.id = ${id} and ${visibleTo(context)}`);

@@ -38,7 +38,7 @@ test('a credit sale is paid in two instalments, and its statement agreed', async
   await phone.tap('Share PDF');
   const printed = await textOf(await readFile(await (await download).path()));
   expect(printed).toContain(sale.number);
-  expect(printed).toContain('Closing balance due ¥0.00');
+  expect(printed).toContain('Closing balance ¥0.00');
 
   const accounts = await shop.list('/accounts');
   expect(accounts.map(account => account.balance)).toEqual([

@@ -5,14 +5,13 @@ import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Flag from 'lucide-react-native/icons/flag';
 import { api } from '../../api/client';
-import { useSave } from '../../api/useSave';
 import { AmountRow } from '../../components/AmountRow';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Fact } from '../../components/Facts';
-import { Divider, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { useFormat } from '../../utils/useFormat';
 import { useToggle } from '../../utils/useToggle';
 
@@ -31,10 +30,6 @@ function AgreeButton({ statement: { party, to, closing }, storeId }) {
   const format = useFormat();
   const asking = useToggle();
   const date = to < format.today() ? to : format.today();
-  const agree = useSave(
-    () => api.post(`/parties/${party.id}/statement/agree`, { date, storeId }),
-    { done: 'Statement agreed', onSuccess: asking.close },
-  );
   return (
     <>
       <Button
@@ -44,17 +39,17 @@ function AgreeButton({ statement: { party, to, closing }, storeId }) {
         label="Mark agreed"
         onPress={asking.open}
       />
-      <Dialog
+      <ConfirmDialog
         toggle={asking}
         icon={BadgeCheck}
         tone="good"
         title={`Agreed up to ${format.date(date)}?`}
         message={`You and ${party.name} both make the balance ${format.money(closing)}. No entry can be backdated into that time.`}
-        primary={{
-          label: 'Agreed',
-          isBusy: agree.isPending,
-          onPress: agree.mutate,
-        }}
+        confirmLabel="Agreed"
+        write={() =>
+          api.post(`/parties/${party.id}/statement/agree`, { date, storeId })
+        }
+        done="Statement agreed"
       />
     </>
   );
@@ -72,7 +67,6 @@ export function StatementSummary({ statement, storeId }) {
         value={party.name}
         onPress={() => navigate('Party', { id: party.id })}
       />
-      <Divider />
       {statementTotals(statement).map(({ amount, ...total }) => (
         <AmountRow key={total.label} value={format.money(amount)} {...total} />
       ))}

@@ -29,6 +29,7 @@ function Summary({ voucher, navigate }) {
     >
       <Facts>
         <Fact
+          wide
           label="Contact"
           value={voucher.partyName}
           onPress={() => navigate('Party', { id: voucher.partyId })}
@@ -37,6 +38,10 @@ function Summary({ voucher, navigate }) {
         <Fact label="Date" value={format.date(voucher.date)} />
         <Fact label="Store" value={voucher.storeName} />
         <Fact label="Entered by" value={voucher.createdByName} />
+        <Fact
+          label="Kept as credit"
+          value={voucher.advance && format.money(voucher.advance)}
+        />
         <Fact wide label="Note" value={voucher.note} />
       </Facts>
       {reversedAt && (

@@ -3,9 +3,8 @@ import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { api } from '../../api/client';
-import { useSave } from '../../api/useSave';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow, RowCard } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -14,22 +13,18 @@ import { useFormat } from '../../utils/useFormat';
 import { STEP_WORDS } from './steps';
 
 function UndoDialog({ claim, step, onClose }) {
-  const undo = useSave(
-    () => api.post(`/subsidy-orders/${claim.id}/undo`, { stepId: step.id }),
-    { done: 'Step undone', onSuccess: onClose, onError: onClose },
-  );
   return (
-    <Dialog
+    <ConfirmDialog
       toggle={{ isOpen: true, close: onClose }}
       icon={Undo2}
       tone="waiting"
       title={`Undo “${STEP_WORDS[step.action].done}”?`}
       message="The claim goes back one step. Any money that the step moved is reversed, dated today."
-      primary={{
-        label: 'Undo step',
-        isBusy: undo.isPending,
-        onPress: undo.mutate,
-      }}
+      confirmLabel="Undo step"
+      write={() =>
+        api.post(`/subsidy-orders/${claim.id}/undo`, { stepId: step.id })
+      }
+      done="Step undone"
     />
   );
 }

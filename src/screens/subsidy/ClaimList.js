@@ -1,10 +1,7 @@
 import { STAGE_LABELS } from '@nameplate/common/subsidy';
-import { countOf } from '@nameplate/common/text';
 import { useNavigation } from '@react-navigation/native';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
-import BadgeX from 'lucide-react-native/icons/badge-x';
 import { useList, useRecord } from '../../api/queries';
-import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Fact, Facts } from '../../components/Facts';
 import { FigureCard } from '../../components/FigureCard';
@@ -13,30 +10,25 @@ import { useFormat } from '../../utils/useFormat';
 import { ProgressFact } from './ProgressFact';
 import { StagePill } from './StagePill';
 
+const TOTAL_LABELS = { ...STAGE_LABELS, rejected: 'Rejected, not owed' };
+
 function Totals({ storeId, onStage }) {
   const format = useFormat();
   const { data: totals } = useRecord('/subsidy-orders/totals', { storeId });
   if (!totals) return null;
-  const rejected = totals.stages.find(({ stage }) => stage === 'rejected');
   return (
     <FigureCard label="The scheme still owes" amount={totals.owed}>
       <Facts>
-        {totals.stages
-          .filter(row => row !== rejected)
-          .map(({ stage, count, amount }) => (
-            <Fact
-              key={stage}
-              label={`${STAGE_LABELS[stage]} · ${format.count(count)}`}
-              value={format.money(amount)}
-              onPress={() => onStage(stage)}
-            />
-          ))}
+        {totals.stages.map(({ stage, count, amount }) => (
+          <Fact
+            key={stage}
+            label={`${TOTAL_LABELS[stage]} · ${format.count(count)}`}
+            value={format.money(amount)}
+            tone={stage === 'rejected' && count > 0 && 'bad'}
+            onPress={() => onStage(stage)}
+          />
+        ))}
       </Facts>
-      {rejected.count > 0 && (
-        <Banner icon={BadgeX} tone="bad" onPress={() => onStage('rejected')}>
-          {`${countOf(rejected.count, 'rejected claim')} to decide: ${format.money(rejected.amount)}`}
-        </Banner>
-      )}
     </FigureCard>
   );
 }

@@ -44,15 +44,17 @@ export function ClaimSummary({ claim, children }) {
         <Facts>
           <Fact
             wide
-            label={`Sold at ${claim.storeName}`}
+            label="Sale"
             value={claim.documentNumber}
             onPress={() => navigate('Document', { id: claim.documentId })}
           />
           <Fact
+            wide
             label="Customer"
             value={claim.customerName}
             onPress={() => navigate('Party', { id: claim.customerId })}
           />
+          <Fact label="Store" value={claim.storeName} />
           {claim.accountName ? (
             <Fact label="Paid into" value={claim.accountName} />
           ) : (

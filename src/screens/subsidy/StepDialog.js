@@ -1,7 +1,6 @@
 import { claimStep } from '@nameplate/common/schemas/subsidy';
 import { api } from '../../api/client';
-import { useSave } from '../../api/useSave';
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { SelectField, TextField } from '../../components/forms/fields';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { useSession } from '../../store/session';
@@ -19,22 +18,19 @@ export function StepDialog({ claim, action, onClose }) {
     note: '',
     accountId: accounts[0].id,
   });
-  const step = useSave(
-    values => api.post(`/subsidy-orders/${claim.id}/${action}`, values),
-    { form, done: `Claim ${done.toLowerCase()}`, onSuccess: onClose },
-  );
   return (
-    <Dialog
+    <ConfirmDialog
       toggle={{ isOpen: true, close: onClose }}
       icon={icon}
       tone={tone}
       title={`Mark as ${done.toLowerCase()}?`}
       message={effect(format.money(claim.subsidyAmount))}
-      primary={{
-        label: stepLabel(action, claim),
-        isBusy: step.isPending,
-        onPress: form.handleSubmit(values => step.mutate(values)),
-      }}
+      form={form}
+      confirmLabel={stepLabel(action, claim)}
+      write={values =>
+        api.post(`/subsidy-orders/${claim.id}/${action}`, values)
+      }
+      done={`Claim ${done.toLowerCase()}`}
     >
       {action === 'settle' && (
         <SelectField
@@ -45,6 +41,6 @@ export function StepDialog({ claim, action, onClose }) {
         />
       )}
       <TextField form={form} name="note" label="Note" placeholder="Optional" />
-    </Dialog>
+    </ConfirmDialog>
   );
 }

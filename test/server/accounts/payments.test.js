@@ -94,10 +94,11 @@ test('a deposit can be refunded only once its order is closed', async () => {
 
 test('an advance is credit, and cannot be reversed while something has used it', async () => {
   const { shop, cable, chen, older, dues } = await withTwoDebts();
-  const advance = await pay(shop, chen, '160', {
+  const receipt = await pay(shop, chen, '160', {
     againstIds: [older.id],
     isAdvance: true,
   });
+  assert.equal(receipt.advance, '60.00');
   const sale = await shop.sell(chen, [line(cable)], { useCredit: true });
   const offset = await pay(shop, chen, null, { kind: 'offset', parts: [] });
   assert.equal(offset.amount, '35.00');
@@ -107,12 +108,12 @@ test('an advance is credit, and cannot be reversed while something has used it',
   });
 
   await reverse(shop, offset);
-  await assert.rejects(reverse(shop, advance), {
+  await assert.rejects(reverse(shop, receipt), {
     code: 'reversal_blocked',
     message: new RegExp(sale.number),
   });
   await shop.voidDocument(sale);
-  await reverse(shop, advance);
+  await reverse(shop, receipt);
   assert.deepEqual(await dues(), ['100.00', '50.00']);
   assert.equal(await shop.cash(), '0.00');
 });
