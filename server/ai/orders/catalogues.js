@@ -5,7 +5,7 @@ import { sql, when } from '../../db/sql.js';
 import { Catalogue } from './matching/Catalogue.js';
 
 const MOST_PRODUCTS_KEPT = 40_000;
-const PRODUCTS_A_BREATH = 25;
+const PRODUCTS_A_BREATH = 4;
 
 const kept = new LRUCache({
   max: 500,

@@ -8,11 +8,11 @@ import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { Tabs } from '../../components/Tabs';
 import { AllowanceNote } from '../../components/ai/AllowanceNote';
+import { SavedList } from '../../components/ai/SavedList';
 import { useIsOnline } from '../../store/connection';
 import { useToggle } from '../../utils/useToggle';
 import { BriefCard } from './BriefCard';
 import { DraftCard } from './DraftCard';
-import { SavedTexts } from './SavedTexts';
 import { useCopywriter } from './useCopywriter';
 
 const TABS = [
@@ -20,7 +20,7 @@ const TABS = [
   { key: 'saved', label: 'Saved texts' },
 ];
 
-export function MarketingScreen({ route }) {
+export function MarketingScreen({ navigation, route }) {
   const isOnline = useIsOnline();
   const [tab, setTab] = useState('write');
   const replacing = useToggle();
@@ -50,7 +50,17 @@ export function MarketingScreen({ route }) {
     : { primary: generate };
 
   const pages = {
-    saved: <SavedTexts onWrite={() => setTab('write')} />,
+    saved: (
+      <SavedList
+        kind="marketing"
+        onOpen={id => navigation.navigate('MarketingText', { id })}
+        empty={{
+          title: 'No saved texts yet',
+          message: 'What you save is kept here, for your colleagues too.',
+          action: { label: 'Write one', onPress: () => setTab('write') },
+        }}
+      />
+    ),
     write: (
       <Page>
         <BriefCard brief={brief} onChange={changeBrief} />

@@ -7,17 +7,20 @@ export function useDictation({ proposal, language, isShown, onDenied }) {
   const speech = useDevice(device => device.speech);
   const [isListening, setIsListening] = useState(false);
 
-  const listen = useEffectEvent(() =>
-    speech.listen({
+  const listen = useEffectEvent(() => {
+    let hasEnded = false;
+    const stop = speech.listen({
       language,
       onText: text => proposal.setInput(`${proposal.input}\n${text}`.trim()),
       onEnd(error) {
+        hasEnded = true;
         setIsListening(false);
         if (error)
           showError('Nothing could be heard. Try again, or type the order.');
       },
-    }),
-  );
+    });
+    return () => hasEnded || stop();
+  });
   useEffect(
     () => (isListening && isShown ? listen() : undefined),
     [isListening, isShown],

@@ -30,6 +30,7 @@ export const MESSAGES = {
     ['two black kettles and one white', '2 blackKettle, 1 whiteKettle'],
     ['2 toasters\n1 microwave\n3 toasters', '5 toaster, 1 microwave'],
     ['100 hdmi cables', '100 hdmi'],
+    ['We have 4 flats so 4 kitchen microwaves', '4 microwave'],
     ['1 Vista 65 TV with a wall mount', '1 tv65, 1 mount'],
     ['2 wall mounts for the Vista 65 TV', '2 mount'],
   ],
@@ -56,6 +57,7 @@ export const MESSAGES = {
     ['ninja 6 in 1 air fryer', '1 fryer'],
     ['2 65" Vista TVs at $899 each', '2 tv65'],
     ['Fridge X 2999', '1 fridgeX'],
+    ['toaster 49', '1 toaster'],
     ['dishwasher to 12 Oak Street, Apt 4, call 415 555 0132', '1 dishwasher'],
     ['Bosch series 6 dishwasher on 3 March at 10am', '1 dishwasher'],
     ['need the chest freezer in 3 days', '1 freezer'],
@@ -66,6 +68,7 @@ export const MESSAGES = {
     ['3 red kettles', '3 ?'],
     ['1 LG washer WM4000HWA', '1 ?'],
     ['iphone 16', '1 ?'],
+    ['fridge x2', '2 ?'],
     ['2 trampolines', '2 ?'],
   ],
   'small talk': [
@@ -73,6 +76,7 @@ export const MESSAGES = {
     ['Thanks, see you at 5', ''],
     ['call me on 13800138000 after 3pm', ''],
     ['The fridge you delivered last week works great', ''],
+    ['Great, 5 stars! Please phone me tomorrow', ''],
     ['I have 2 kids and a dog', ''],
     ['好的，谢谢老板，明天下午3点见', ''],
   ],
@@ -89,6 +93,8 @@ export const MESSAGES = {
     ['2 toasters and a microwave\ncancel the microwave', '2 toaster'],
     ['I need the LG dryer, not the washer', '1 lgDryer'],
     ['My old washer broke. Can I get a Tide 10kg?', '1 tide10'],
+    ['Alice (09:12): 2-3 toasters\nAlice (09:13): make that 5', '5 toaster'],
+    ['two toasters, sorry, three', '3 toaster'],
     ['4 hdmi cables\nadd 2 more', '6 hdmi'],
     ['2 Vista 55 TVs\nsorry, the 65 inch instead', '2 tv65'],
     ['Do you have Fridge X?', '1 fridgeX'],
@@ -111,6 +117,7 @@ export const MESSAGES = {
   Chinese: [
     ['老板你好，来两台海尔470冰箱，谢谢', '2 haier'],
     ['九阳豆浆机十二个', '12 soy'],
+    ['一打HDMI线', '12 hdmi'],
     ['一台三星冰箱', '1 samsung'],
     ['3匹格力空调2台，1.5匹美的空调5台', '2 gree, 5 midea'],
     [
@@ -127,6 +134,8 @@ export const MESSAGES = {
   ],
   'text read from photos': [
     ['LG洗衣机WM3900HWA1台5699元', '1 lgWasher'],
+    ['7\t苏泊尔电饭煲4L\t个\t10\t299', '10 rice'],
+    ['2xLGwasherWM4000HWA', '2 ?'],
     ['美的空调KFR-35GW2台2599元', '2 midea'],
     ['2xSamsungfridgeRF28T5001SR$1,499.00', '2 samsung'],
     ['1 x LG washer WM39OOHWA $899.00', '1 lgWasher'],

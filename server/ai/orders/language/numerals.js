@@ -88,6 +88,8 @@ function chinese(tokens, at) {
       digits = digits * 10 + CHINESE.get(key);
     } else break;
   }
+  if (length > 0 && tokens[at + length]?.key === '打')
+    return { value: 12 * (total + digits), length: length + 1 };
   const tenths =
     tokens[at + length]?.key === '点' &&
     CHINESE.get(tokens[at + length + 1]?.key);

@@ -85,7 +85,7 @@ const everyday = `
   january february march april june july august september october november december
   good great fine perfect awesome excellent wonderful brilliant best better bad happy glad welcome bye goodbye
   regard sincerely wish hope hoping lol haha wow btw fyi sir madam mr mrs ms miss dr mate boss guy team everyone
-  know think thought say said tell told ask asked call called calling ring text message msg email mail reply
+  know think thought say said tell told ask asked call called calling phone_me phone_you phone_us phone_call phone_number on_the_phone by_phone ring text message msg email mail reply
   see saw let wait waiting check talk speak meet meeting help try leave find found use used using
   love watch watching work doing getting looking thinking interested possible ready free busy open close closed
   price cost quote quotation invoice receipt bill discount deal offer deposit payment pay paid paying cash card

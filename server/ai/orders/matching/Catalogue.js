@@ -1,58 +1,10 @@
-import { barcodeKey, fold } from '@nameplate/common/text';
-import { isTalk } from '../language/talk.js';
-import { is, termsOf } from '../language/tokens.js';
+import { barcodeKey } from '@nameplate/common/text';
+import { is } from '../language/tokens.js';
 import { Postings } from './Postings.js';
+import { brandKey, keysOf, pairKey } from './keys.js';
 
-const FRAGMENT = 4;
 // Keeps weights sensible in a catalogue of a handful of products.
 const IMAGINED_PRODUCTS = 20;
-
-const plainCode = code => fold(code).replace(/[^\p{L}\d]/gu, '');
-
-/** A product's `name` and `details` as terms, and the `codes` that call it up. */
-export const describe = ({ name, brand, model, category, sku, barcode }) => ({
-  name: termsOf(name),
-  details: termsOf([brand, model, category].filter(Boolean).join(' | ')),
-  codes: [sku, barcode]
-    .filter(Boolean)
-    .map(code => plainCode(barcodeKey(plainCode(code)))),
-});
-
-/** The overlapping pieces by which part of a model number finds the whole. */
-export const fragmentsOf = code =>
-  Array.from(
-    { length: code.length - FRAGMENT + 1 },
-    (_, at) => `~${code.slice(at, at + FRAGMENT)}`,
-  );
-
-// "iPhone 15" teaches that two digits after "iPhone" belong to the name.
-const shapeOf = term =>
-  is(term, 'number') || (is(term, 'size') && term.key.length > 1)
-    ? term.key.replace(/\d/g, '#')
-    : term.text;
-const pairKey = (first, second) => `${first.key} ${shapeOf(second)}`;
-const isAmbiguous = term => isTalk(term) || is(term, 'number', 'size', 'han');
-
-function keysOf(product) {
-  const { name, details, codes } = describe(product);
-  const keys = [
-    ...codes,
-    ...fragmentsOf(plainCode(product.sku ?? '')).slice(0, 1),
-  ];
-  [...name, ...details].forEach((term, at, terms) => {
-    keys.push(term.key);
-    if (is(term, 'code'))
-      keys.push(
-        ...fragmentsOf(term.key),
-        ...term.key.match(/\d+|\D+/g).filter(run => run.length > 1),
-      );
-    if (at > 0 && at !== name.length && [terms[at - 1], term].some(isAmbiguous))
-      keys.push(pairKey(terms[at - 1], term));
-  });
-  const [maker] = product.brand ? details : name;
-  if (maker) keys.push(`^${maker.key}`);
-  return new Set(keys);
-}
 
 /** One company's products, indexed by the terms that they are described in. */
 export class Catalogue {
@@ -117,7 +69,7 @@ export class Catalogue {
   }
 
   isBrand(term) {
-    return is(term, 'brand') || (is(term, 'word') && this.has(`^${term.key}`));
+    return is(term, 'brand') || (is(term, 'word') && this.has(brandKey(term)));
   }
 
   /** The words in use that start with the same letter. */

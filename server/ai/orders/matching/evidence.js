@@ -1,7 +1,7 @@
 import { barcodeKey } from '@nameplate/common/text';
 import { headOf, is, kindOf } from '../language/tokens.js';
-import { describe } from './Catalogue.js';
 import { agreementOf, isModel, spellingsOf } from './agreement.js';
+import { describe } from './keys.js';
 
 const HALF_A_WORD = 0.5;
 const ASIDE = 0.4;

@@ -1,9 +1,9 @@
 import { totalOf } from '@nameplate/common/lists';
 import { barcodeKey } from '@nameplate/common/text';
 import { kindOf } from '../language/tokens.js';
-import { fragmentsOf } from './Catalogue.js';
 import { isModel, spellingsOf } from './agreement.js';
 import { evidenceFor } from './evidence.js';
+import { fragmentsOf } from './keys.js';
 import { scoreOf } from './weights.js';
 
 export const CUT_OFF = 0.6;

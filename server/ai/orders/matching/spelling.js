@@ -27,36 +27,44 @@ function nearestWord(typed, words) {
   return nearest.word;
 }
 
-/** A reader for `mergeRuns` that mends typos, towards the trade's words and the catalogue's. */
-export const typoReader = catalogue => (tokens, at) => {
+/** "washng machne" */
+function mendedCompound(first, second) {
+  if (![first, second].every(token => is(token, 'word', 'kind')))
+    return undefined;
+  const compound = nearestWord(first.key + second.key, TRADE_WORDS);
+  const isOfBoth =
+    compound?.length > Math.max(first.key.length, second.key.length) + 2;
+  return isOfBoth && { ...meaningOf(compound), length: 2 };
+}
+
+function mendedWord({ key }, catalogue) {
+  const word =
+    nearestWord(key, TRADE_WORDS) ?? nearestWord(key, catalogue.wordsLike(key));
+  return word && { key: word, ...meaningOf(word), length: 1 };
+}
+
+/** "PS5s" */
+function singularCode({ type, key, isCapitals }, catalogue) {
+  const isPlural =
+    type === 'code' && !isCapitals && key.endsWith('s') && !catalogue.has(key);
+  const stem = key.slice(0, -1);
+  return isPlural && catalogue.has(stem) && { key: stem, length: 1 };
+}
+
+/** Mends unknown words towards those of the trade and of the catalogue. */
+export function withTyposMended(words, catalogue) {
   const isUnknown = token =>
     is(token, 'word') && token.key.length > 3 && !catalogue.has(token.key);
-  const [token, next] = [tokens[at], tokens[at + 1]];
-
-  if (
-    [token, next].every(one => is(one, 'word', 'kind')) &&
-    [token, next].some(isUnknown)
-  ) {
-    const compound = nearestWord(token.key + next.key, TRADE_WORDS);
-    const isOfBoth =
-      compound?.length > Math.max(token.key.length, next.key.length) + 2;
-    if (isOfBoth) return { ...meaningOf(compound), length: 2 };
-  }
-  const stem = token.key.replace(/s$/, '');
-  if (
-    is(token, 'code') &&
-    !token.isCapitals &&
-    !catalogue.has(token.key) &&
-    catalogue.has(stem)
-  )
-    return { key: stem, length: 1 };
-  if (!isUnknown(token)) return undefined;
-  const word =
-    nearestWord(token.key, TRADE_WORDS) ??
-    nearestWord(token.key, catalogue.wordsLike(token.key));
-  return word && { key: word, ...meaningOf(word), length: 1 };
-};
+  return mergeRuns(words, (tokens, at) => {
+    const [token, next] = [tokens[at], tokens[at + 1]];
+    return (
+      ([token, next].some(isUnknown) && mendedCompound(token, next)) ||
+      (isUnknown(token) && mendedWord(token, catalogue)) ||
+      singularCode(token, catalogue)
+    );
+  });
+}
 
 /** The terms of a wording that someone typed. */
 export const readTerms = (text, catalogue) =>
-  mergeRuns(termsOf(text), typoReader(catalogue));
+  withTyposMended(termsOf(text), catalogue);

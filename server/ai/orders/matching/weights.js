@@ -1,16 +1,16 @@
 // What each piece of evidence adds to the log-odds of a match. docs/order-entry.md
 // says how these were fitted and what they score.
-const BASE = -4.6;
+const BASE = -4.5;
 
-export const WEIGHTS = {
+const WEIGHTS = {
   muchSaid: 3.9,
   variantInColour: 2.3,
-  said: 3.1,
+  said: 3,
   named: 1.9,
-  allSaid: 2.2,
+  allSaid: 2.3,
   allNamed: 2.2,
   sameModel: 1,
-  closeModel: 3.1,
+  closeModel: 3.2,
   wholeModel: 2.7,
   letterModel: 3,
   variantModel: -1.1,
@@ -20,8 +20,8 @@ export const WEIGHTS = {
   otherRole: -3.1,
   otherBrand: -3.3,
   otherColour: -3.4,
-  otherFigure: -1.9,
-  otherSize: -1.5,
+  otherFigure: -2.1,
+  otherSize: -0.6,
   onlyFitsModel: -4.4,
   unmetEdition: -3.1,
   unaskedEdition: -2.7,

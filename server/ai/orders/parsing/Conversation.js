@@ -1,7 +1,12 @@
 import { MAX_QTY } from '@nameplate/common/schemas/fields';
-import { isKind } from '../language/tokens.js';
 import { actOf, isProduct } from './intents.js';
-import { inFull, pointsAt, refinement, replacedBy } from './references.js';
+import {
+  inFull,
+  isLeftOver,
+  pointsAt,
+  refinement,
+  replacedBy,
+} from './references.js';
 
 // How many items back "the fridge" or "2 each" can point.
 const MEMORY = 30;
@@ -64,8 +69,8 @@ export class Conversation {
   }
 
   #hearProduct(mention) {
-    const { phrase, name, wording, line, lead } = mention;
-    const terms = inFull(phrase.terms, this.#topic);
+    const { wording, line, lead } = mention;
+    const { terms, name } = inFull(mention, this.#topic);
     const heard = {
       terms,
       name,
@@ -79,13 +84,7 @@ export class Conversation {
       this.#earlier(heard, act, mention) ||
       heard;
 
-    // What is left of a long description is not a second product.
-    const isLeftOver =
-      this.#topic?.line === line &&
-      !mention.count &&
-      !heard.product &&
-      !terms.some(isKind);
-    if (item === heard && isLeftOver) return;
+    if (item === heard && isLeftOver(heard, mention, this.#topic)) return;
     if (item === heard) this.#items.push(item);
     if (item.state !== 'ordered' && (act === 'swap' || act === 'change'))
       this.#makeWayFor(item, mention);

@@ -1,18 +1,17 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import { is, mergeRuns, tokenise } from '../language/tokens.js';
-import { typoReader } from '../matching/spelling.js';
+import { is, tokenise } from '../language/tokens.js';
+import { withTyposMended } from '../matching/spelling.js';
 import { withCounts } from './counts.js';
+import { withDictationMended } from './dictation.js';
 import { mentionsIn, splitAt } from './mentions.js';
+import { withNames } from './names.js';
 import { GAP, NEW_TURN, withoutNoise } from './noise.js';
 import { withSpaces } from './spacing.js';
-import {
-  figureReader,
-  lettersReader,
-  markNames,
-  splitMultipliers,
-} from './words.js';
 
 const LONGEST_QUOTE = 200;
+// Of "2-3 kettles" or "2 or 3 kettles", two are certain.
+const QUANTITY_RANGE =
+  /(?<!\S)([1-9])(?:-| or )(?:[2-9]|10)(?= [a-z]|[台个])/gi;
 // An endless line is cut at a stop, or else at a space, or else anywhere.
 const LINE = /.{1,800}$|.{1,800}[.,;!?。](?!\d)|.{1,800} |.{1,800}/gmu;
 
@@ -24,16 +23,13 @@ const linesOf = message =>
     .replace(/\t/g, ' | ')
     .replace(/ {2,}/g, ' ')
     .replace(/\b(\d{1,2}) in 1\b/gi, '$1-in-1')
+    .replace(QUANTITY_RANGE, '$1')
     .match(LINE) ?? [];
 
-function tokensOf(text, catalogue) {
-  const words = [typoReader, lettersReader, figureReader]
-    .map(reader => reader(catalogue))
-    .reduce(mergeRuns, tokenise(text));
-  const tokens = splitMultipliers(words, catalogue);
-  markNames(tokens, catalogue);
-  return withCounts(tokens, catalogue);
-}
+const STEPS = [withTyposMended, withDictationMended, withNames, withCounts];
+
+const tokensOf = (text, catalogue) =>
+  STEPS.reduce((tokens, step) => step(tokens, catalogue), tokenise(text));
 
 /** In a table, "3 | Fridge X | 2" is the third row and asks for two. */
 function rowNumberIn(tokens, row) {

@@ -77,7 +77,7 @@ function isPhone(number, catalogue) {
 
 const STAMP = pattern`
   ^\[?(?:${DAY},? ?)?${CLOCK}(?:, ?${DAY})?\]?(?: -)? ?|
-  ^[^:\d]{1,30}[ \[](?:${DAY},? ?)?${CLOCK}\]?(?::|$)`;
+  ^[^:\d]{1,30}[ \[\(](?:${DAY},? ?)?${CLOCK}[\]\)]?(?::|$)`;
 const LABEL = /^[^:]{1,30}:(?!\d\d|\/)/;
 
 /** "Ann:" starts a message, but "Fridge X:" and "Qty:" belong to it. */

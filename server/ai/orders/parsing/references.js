@@ -7,13 +7,16 @@ const isDetail = term => is(term, 'size', 'colour', 'number');
 const isSameKind = (terms, others) =>
   kindOf(terms)?.key === kindOf(others)?.key;
 
-/** After "two black kettles", "one white" is a kettle too. */
-export function inFull(terms, topic) {
-  if (!topic || !terms.every(isDetail)) return terms;
-  return [
-    ...topic.terms.filter(term => !isDetail(term) && !is(term, 'code')),
-    ...terms,
-  ];
+/** A mention's `terms` and `name` with what it leaves unsaid: after "two black kettles", "one white" is a kettle too. */
+export function inFull({ phrase: { terms }, name }, topic) {
+  if (!topic || !terms.every(isDetail)) return { terms, name };
+  const unsaid = topic.terms.filter(
+    term => !isDetail(term) && !is(term, 'code'),
+  );
+  return {
+    terms: [...terms, ...unsaid],
+    name: [name, ...unsaid.map(term => term.text)].join(' '),
+  };
 }
 
 /** The topic's `terms` and match with the mention's added, if it goes on describing it: "Vista TV, 65 inch". */
@@ -40,6 +43,12 @@ export function refinement(topic, { phrase, count, line }, match) {
       phrase.terms.every(term => isDetail(term) || is(term, 'code')) &&
       !match(phrase.terms).product;
   return isOne ? { ...whole, terms } : undefined;
+}
+
+/** A stray size, or the tail of a long description, is not a further product. */
+export function isLeftOver({ terms, product }, { count, line }, topic) {
+  if (count || product || terms.some(isKind)) return false;
+  return topic?.line === line || terms.every(isDetail);
 }
 
 /** Whether the terms are a shorter way to name an item: "the fridge" for "Frost 470 L fridge". */
