@@ -32,12 +32,19 @@ export function percentChange({ now, before }) {
   return compare(now, before) * Math.round(Math.abs(percent));
 }
 
-export function formatChange(pair) {
+export function formatChange(pair, measure) {
   const percent = percentChange(pair);
   if (percent === null) return '–';
+  const signed = figure => (figure > 0 ? '+' : '') + asCount(figure);
+  if (measure === 'margin')
+    return `${signed(subtract(pair.now, pair.before))} pt`;
   if (percent >= 1000) return `×${asCount(Math.round(percent / 100) + 1)}`;
-  return `${percent > 0 ? '+' : ''}${asCount(percent)}%`;
+  return `${signed(percent)}%`;
 }
+
+/** Whether a report's rows have earlier figures. Days and months have none. */
+export const isCompared = ({ rows }) =>
+  rows.some(row => row.sales.before !== null);
 
 export const DIMENSION_LABELS = {
   store: 'Store',

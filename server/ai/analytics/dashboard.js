@@ -4,11 +4,11 @@ import { seesCost } from '@nameplate/common/roles';
 import { range } from 'd3-array';
 import { readProfit } from '../../accounts/profit.js';
 import { sql } from '../../db/sql.js';
-import { readFigures } from './sales/figures.js';
+import { BEST_SELLERS, readFigures } from './sales/figures.js';
 import { daysIn, periodBefore } from './sales/periods.js';
+import { inWarehousesOf } from './sales/stores.js';
 
 const MOST_POINTS = 31;
-const BEST_SELLERS = 5;
 const MOST_GROUPS = 50;
 
 /** The first days of equal steps through each period. The earlier one never has more of them. */
@@ -58,11 +58,10 @@ async function readGoods(context, periods) {
     { ...periods, measures: ['sales', 'units'] },
     {
       categories: { by: 'category', limit: MOST_GROUPS },
-      products: { by: 'product', limit: BEST_SELLERS },
+      products: BEST_SELLERS,
     },
   );
-  const bestSellers = products.filter(({ sales }) => isPositive(sales.now));
-  return { ...total, categories, bestSellers };
+  return { ...total, categories, bestSellers: products };
 }
 
 async function readCostFigures(context, { period, before }) {
@@ -71,7 +70,7 @@ async function readCostFigures(context, { period, before }) {
     readProfit(context, before),
     context.db.row(sql`
       select coalesce(sum(value) + sum(loaned_value), 0.00) as stock_value from stock_levels
-      where warehouse_id = any(array(select id from warehouses where store_id = any(${context.storeIds})))`),
+      where ${inWarehousesOf(context)}`),
   ]);
   return {
     profit: { now: current.profit, before: earlier.profit },

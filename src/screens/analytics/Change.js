@@ -15,5 +15,10 @@ export function toneOfChange(pair, measure = 'sales') {
 /** How a `{ now, before }` has moved, where that can be said. */
 export function Change({ pair, measure }) {
   if (percentChange(pair) === null) return null;
-  return <Pill label={formatChange(pair)} tone={toneOfChange(pair, measure)} />;
+  return (
+    <Pill
+      label={formatChange(pair, measure)}
+      tone={toneOfChange(pair, measure)}
+    />
+  );
 }

@@ -30,7 +30,7 @@ export function Ranking({ title, groups, measure = 'sales', color }) {
                 tone={toneOfChange(group[measure], measure)}
                 style={styles.change}
               >
-                {formatChange(group[measure])}
+                {formatChange(group[measure], measure)}
               </Text>
             </Row>
             <ProgressBar fraction={sizeOf(group) / largest} color={color} />

@@ -47,14 +47,17 @@ const pairsOf = measures =>
 
 // Each gives what to sort by, and which groups belong in such a list.
 const ORDERS = {
-  most: now => [sql`-${now}`, sql`true`],
+  all: (now, before) => [sql`-${now}`, sql`${now} <> 0 or ${before} <> 0`],
+  most: now => [sql`-${now}`, sql`${now} > 0`],
   least: now => [now, sql`true`],
   rise: (now, before) => [sql`${before} - ${now}`, sql`${now} > ${before}`],
   fall: (now, before) => [sql`${now} - ${before}`, sql`${now} < ${before}`],
 };
 
+export const BEST_SELLERS = { by: 'product', order: 'most', limit: 5 };
+
 function listOf(list, measures) {
-  const { by, order = 'most', measure = measures[0], limit = null } = list;
+  const { by, order = 'all', measure = measures[0], limit = null } = list;
   const { field, ofProduct, name } = DIMENSIONS[by];
   const key = ofProduct ?? column(field);
   const [rank, belongs] = ORDERS[order](

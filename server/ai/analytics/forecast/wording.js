@@ -1,0 +1,63 @@
+import { formatFigure } from '@nameplate/common/analytics';
+import { formatDate } from '@nameplate/common/dates';
+import { countOf } from '@nameplate/common/text';
+import { greatest, least } from 'd3-array';
+import { sentences } from '../prose.js';
+
+const METHODS = {
+  none: 'Nothing has been sold yet, so there is nothing to forecast from.',
+  early: 'With under six months of sales, it carries on the daily rate so far.',
+  sparse:
+    'Sales come only now and then, so it uses a long average that allows for the empty months.',
+  recent: 'It follows the level of recent months.',
+  yearly: 'It blends the recent average with the same month last year.',
+  trend: 'It follows the level and trend of sales.',
+  seasonal: 'It follows the level, trend and seasonal pattern of past years.',
+};
+
+const percent = fraction => `${Math.round(100 * fraction)}%`;
+const monthName = ({ month }) => formatDate(month, 'MMMM');
+
+function trialWords(accuracy) {
+  if (!accuracy)
+    return 'There is too little history to test it on, so the range is wide.';
+  const { months, error, naiveError } = accuracy;
+  return `Tried a month ahead on your last ${months} months, it was out by ${percent(error)} of what was sold. Simply repeating last year (or last month) was out by ${percent(naiveError)}.`;
+}
+
+export const describeBasis = ({ method, accuracy, season }) =>
+  sentences(
+    METHODS[method],
+    method !== 'seasonal' &&
+      season.length > 0 &&
+      'The seasonal pattern is that of the wider range it belongs to.',
+    method !== 'none' && trialWords(accuracy),
+  );
+
+function outlookWords({ method, measure, coming: [, next] }, currency) {
+  if (method === 'none') return METHODS.none;
+  const [expected, low, high] = [next.expected, next.low, next.high].map(
+    figure => formatFigure(measure, figure, currency),
+  );
+  const what = measure === 'units' ? 'units' : 'of sales';
+  return `Expect about ${expected} ${what} in ${monthName(next)}, likely between ${low} and ${high}.`;
+}
+
+function seasonWords(season) {
+  const [busiest, quietest] = [greatest, least].map(pick =>
+    monthName(pick(season, month => month.percent)),
+  );
+  return `${busiest} is usually the busiest month and ${quietest} the quietest.`;
+}
+
+export function summarise(forecast, currency) {
+  const { method, season, restock, slowStock } = forecast;
+  return sentences(
+    outlookWords(forecast, currency),
+    method === 'seasonal' && seasonWords(season),
+    restock.count > 0 &&
+      `${countOf(restock.count, 'product needs', 'products need')} restocking.`,
+    slowStock.count > 0 &&
+      `${countOf(slowStock.count, 'product is', 'products are')} selling slowly.`,
+  );
+}

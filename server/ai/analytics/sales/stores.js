@@ -1,0 +1,18 @@
+import { isHeadquarters } from '@nameplate/common/roles';
+import { listStores } from '../../../company/stores.js';
+import { sql } from '../../../db/sql.js';
+import { inWords } from '../prose.js';
+
+/** What to call the stores in scope. */
+export async function nameOfStores(context) {
+  const { user, storeIds } = context;
+  const isWholeChain =
+    isHeadquarters(user) &&
+    storeIds.length > 1 &&
+    storeIds.length === user.storeIds.length;
+  if (isWholeChain) return 'All stores';
+  return inWords((await listStores(context)).map(store => store.name));
+}
+
+export const inWarehousesOf = ({ storeIds }) =>
+  sql`warehouse_id = any(array(select id from warehouses where store_id = any(${storeIds})))`;
