@@ -10,10 +10,15 @@ const TWELVE_MONTHS = 365;
 const NEVER_CERTAIN = 0.99;
 
 function predictionOf(model, purchases, today) {
-  const within = days => predict(model, purchases, today, days);
-  const { expectedPurchases, expectedSpend } = within(TWELVE_MONTHS);
+  const { chanceOfBuying, expectedPurchases, expectedSpend } = predict(
+    model,
+    purchases,
+    today,
+    TWELVE_MONTHS,
+    SIX_MONTHS,
+  );
   return {
-    chanceOfBuying: Math.min(within(SIX_MONTHS).chanceOfBuying, NEVER_CERTAIN),
+    chanceOfBuying: Math.min(chanceOfBuying, NEVER_CERTAIN),
     expectedPurchases,
     expectedSpend: toAmount(expectedSpend),
   };

@@ -57,6 +57,7 @@ export function traitsOf(model, buyer) {
     breadth: standard('breadth'),
     count: standard('count'),
     span: standard('span'),
+    frequency: Math.log1p(buyer.repeats / FREQUENT_REPEATS),
     momentum: momentumOf(model, buyer),
     lateness: latenessOf(buyer),
     newness: Math.exp(-buyer.age / NEW_FOR_DAYS),
@@ -83,7 +84,9 @@ const PURCHASES = {
     level: [0, 0.02],
     amount: [0.1, 0.07],
     breadth: [0, 0.07],
+    frequency: [0, 0.04],
     momentum: [0, 0.07],
+    lateness: [0, 0.3],
   },
   loss: ({ expected, bought }, shift) =>
     expected * Math.exp(shift) - bought * shift,
