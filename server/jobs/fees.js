@@ -1,7 +1,7 @@
 import { negate, times } from '@nameplate/common/money';
 import { book } from '../accounts/booking.js';
+import { findMoneyAgainst } from '../accounts/openItems.js';
 import { lockParties } from '../books/credits.js';
-import { sql } from '../db/sql.js';
 import { conflict } from '../http/refusals.js';
 
 export function bookFee(context, job, { isReversal = false } = {}) {
@@ -24,13 +24,11 @@ export function bookFee(context, job, { isReversal = false } = {}) {
 export async function reverseFee(context, job) {
   const { db } = context;
   await lockParties(db, [job.customerId]);
-  const laterReceipt = await db.row(sql`
-    select from party_entries where against_id = ${job.id} and cause_id <> ${job.id}
-    having sum(amount) <> 0`);
-  if (laterReceipt) {
+  const receipt = await findMoneyAgainst(db, job);
+  if (receipt) {
     throw conflict(
       'receipt_stands',
-      'A later receipt is set against this fee. Reverse that first.',
+      `${receipt.number} is set against this fee. Reverse that first.`,
     );
   }
   await bookFee(context, job, { isReversal: true });

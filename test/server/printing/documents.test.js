@@ -22,7 +22,9 @@ function assertSays(text, ...phrases) {
 for (const paper of ['a4', 'roll']) {
   test(`a sale on ${paper} has its serials and sums, in Latin and Chinese`, async () => {
     const { shop, tv, cable } = await openStockedShop(server);
-    const buyer = await shop.addCustomer('陈雨 Łuk <b>&amp;');
+    const buyer = await shop.addCustomer('陈雨 Łuk <b>&amp;', {
+      address: 'No font has these: مرحبا สวัสดี 🏠\t\u0007',
+    });
     const sale = await shop.sell(
       buyer,
       [line(tv, ['A1', 'A2']), line(cable, 2, { discount: '8' })],
