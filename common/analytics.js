@@ -46,6 +46,28 @@ export function formatChange(pair, measure) {
 export const isCompared = ({ rows }) =>
   rows.some(row => row.sales.before !== null);
 
+/** The columns of figures in a report's table, each a `label` and `cellOf(row)`. */
+export function reportColumns(report, currency) {
+  const [lead, ...others] = report.measures;
+  const columnOf = (
+    measure,
+    time = 'now',
+    label = MEASURES[measure].label,
+  ) => ({
+    label,
+    cellOf: row => formatFigure(measure, row[measure][time], currency),
+  });
+  const comparison = [
+    columnOf(lead, 'before', 'Before'),
+    { label: 'Change', cellOf: row => formatChange(row[lead], lead) },
+  ];
+  return [
+    columnOf(lead),
+    ...(isCompared(report) ? comparison : []),
+    ...others.map(measure => columnOf(measure)),
+  ];
+}
+
 export const DIMENSION_LABELS = {
   store: 'Store',
   salesperson: 'Salesperson',

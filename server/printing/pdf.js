@@ -15,6 +15,8 @@ const render = async (layout, content) =>
  * mark        a warning across each page, such as "Draft"
  * letterhead  the lines that say who it is from; the first is the name
  * facts       [{ label, value }]; those without a value are left out
+ * paragraphs  prose before the table, on A4
+ * bars        [{ label, value, text }], a chart on A4; its value is a number
  * columns     [{ label, isFigure, isMain }]; the one main column takes the room left
  * rows        [{ cells, notes }]; notes go under the main cell
  * totals      [{ label, value, isTotal }]
@@ -24,6 +26,8 @@ const render = async (layout, content) =>
  */
 export const renderPdf = ({ paper = 'a4', ...printout }) =>
   render(paper, {
+    paragraphs: [],
+    bars: [],
     totals: [],
     notes: [],
     signatures: [],

@@ -1,3 +1,4 @@
+import { barChart } from './bars.js';
 import { words } from './fonts.js';
 import {
   NAVY,
@@ -122,6 +123,8 @@ export const onA4 = printout => ({
   content: [
     head(printout),
     { stack: factGrid(printout.facts), margin: [0, 18, 0, 8] },
+    ...printout.paragraphs.map(text => words(text, { marginBottom: 8 })),
+    ...barChart(printout.bars),
     table(printout),
     ending(printout),
   ],

@@ -2,15 +2,14 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { useToggle } from '../../utils/useToggle';
 
-const SHOWN_AT_FIRST = 5;
-
 /** The first few `items`, each drawn by `children`, and the rest a tap away. */
-export function ShortList({ items, children }) {
+export function ShortList({ items, atFirst = 5, children }) {
   const all = useToggle();
+  if (items.length === 0) return null;
   return (
     <Column>
-      {(all.isOpen ? items : items.slice(0, SHOWN_AT_FIRST)).map(children)}
-      {items.length > SHOWN_AT_FIRST && (
+      {(all.isOpen ? items : items.slice(0, atFirst)).map(children)}
+      {items.length > atFirst && (
         <Button
           kind="link"
           label={all.isOpen ? 'Show fewer' : `Show all ${items.length}`}

@@ -23,7 +23,7 @@ const PART_NAMES = {
   quarter: ({ to }) => `Q${formatDate(to, 'M') / 3} ${formatDate(to, 'YYYY')}`,
   year: ({ from }) => formatDate(from, 'YYYY'),
 };
-const AXIS_PATTERNS = { month: 'MMM YY', quarter: 'MMM YY', year: 'YYYY' };
+const AXIS_PATTERNS = { month: 'MMM ’YY', quarter: 'MMM ’YY', year: 'YYYY' };
 
 /** The dimension whose groups best explain a change. */
 function driverOf({ by, named, measures }) {

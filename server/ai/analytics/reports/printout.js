@@ -1,9 +1,7 @@
 import {
   DIMENSION_LABELS,
-  MEASURES,
-  formatChange,
   formatFigure,
-  isCompared,
+  reportColumns,
 } from '@nameplate/common/analytics';
 import { formatDate, localDate } from '@nameplate/common/dates';
 import { notFound } from '../../../http/refusals.js';
@@ -11,23 +9,6 @@ import { renderPdf } from '../../../printing/pdf.js';
 import { getReport } from '../../saved.js';
 
 const MOST_BARS = 31;
-
-function columnsOf(content, write) {
-  const [lead, ...others] = content.measures;
-  const current = measure => ({
-    label: MEASURES[measure].label,
-    cellOf: row => write(measure, row[measure].now),
-  });
-  const comparison = [
-    { label: 'Before', cellOf: row => write(lead, row[lead].before) },
-    { label: 'Change', cellOf: row => formatChange(row[lead], lead) },
-  ];
-  return [
-    current(lead),
-    ...(isCompared(content) ? comparison : []),
-    ...others.map(current),
-  ];
-}
 
 export async function printReport(context, id) {
   const { company } = context;
@@ -43,7 +24,7 @@ export async function printReport(context, id) {
   } = content;
   const write = (measure, figure) =>
     formatFigure(measure, figure, company.currency);
-  const columns = columnsOf(content, write);
+  const columns = reportColumns(content, company.currency);
   return renderPdf({
     title: 'Report',
     letterhead: [company.name, prompt],

@@ -130,14 +130,18 @@ function leaders(facts, write) {
 
 function drivers({ total, cause, risers, fallers, order }, write) {
   if (isNothing(total[cause].before)) return [];
-  const sentence = (groups, sign, noun) =>
+  const sentence = (groups, direction, noun) =>
     groups.length > 0 &&
     `The biggest ${noun}${groups.length > 1 ? 's' : ''} in ${labelOf(cause)} came from ${inWords(
       groups.map(
-        group => `${group.name} (${sign}${write(cause, gapOf(group[cause]))})`,
+        group =>
+          `${group.name} (${direction} ${write(cause, gapOf(group[cause]))})`,
       ),
     )}.`;
-  const both = [sentence(risers, '+', 'rise'), sentence(fallers, '−', 'fall')];
+  const both = [
+    sentence(risers, 'up', 'rise'),
+    sentence(fallers, 'down', 'fall'),
+  ];
   const isAboutFalls =
     order === 'fall' || (order !== 'rise' && directionOf(total[cause]) < 0);
   return isAboutFalls ? both.reverse() : both;

@@ -29,7 +29,11 @@ export function InsightsScreen({ navigation: { navigate } }) {
   );
 
   return (
-    <Screen title="AI insights">
+    <Screen
+      title="AI insights"
+      secondary={{ label: 'Forecast', onPress: () => navigate('Forecasts') }}
+      primary={{ label: 'Reports', onPress: () => navigate('Reports') }}
+    >
       <Page onRefresh={query.refetch}>
         <Row align="stretch">
           <QuickCard

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors, radius, size, space } from '../../theme';
+
+/** A `name` and two figures, with any `note` under them. */
+export function TableRow({
+  name,
+  figures: [first, second],
+  note,
+  isHeader,
+  onPress,
+}) {
+  const Surface = onPress ? Touchable : View;
+  const variant = usual => (isHeader ? 'tag' : usual);
+  return (
+    <Surface
+      onPress={onPress}
+      style={[styles.row, isHeader ? styles.header : styles.line]}
+    >
+      <Row>
+        <Text variant={variant('body')} fill>
+          {name}
+          {onPress && '\u00A0›'}
+        </Text>
+        <Text variant={variant('strong')} align="right">
+          {first}
+        </Text>
+        <Text variant={variant('note')} align="right" style={styles.last}>
+          {second}
+        </Text>
+      </Row>
+      {Boolean(note) && <Text variant="caption">{note}</Text>}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+    justifyContent: 'center',
+  },
+  header: { borderRadius: radius.control, backgroundColor: colors.page },
+  line: {
+    minHeight: size.touch,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  last: { minWidth: '30%' },
+});
