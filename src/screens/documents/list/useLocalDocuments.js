@@ -6,7 +6,7 @@ import { useDrafts } from '../../../store/drafts';
 import { useSession } from '../../../store/session';
 
 /** An entry of `useDrafts` in the shape that a DocumentCard takes. */
-export function asDocument({ draft, state, refusal, updatedAt }, session) {
+function asDocument({ draft, state, refusal, updatedAt }, session) {
   const places = [...session.warehouses, ...session.otherWarehouses];
   const from = places.find(({ id }) => id === draft.warehouseId);
   const to = places.find(({ id }) => id === draft.toWarehouseId);
