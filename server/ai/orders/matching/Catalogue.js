@@ -12,6 +12,7 @@ export class Catalogue {
   #slots = new Map();
   #postings = new Postings();
   #wordsByInitial = new Map();
+  #scores = new Float32Array();
 
   get size() {
     return this.#products.length;
@@ -85,7 +86,9 @@ export class Catalogue {
 
   /** The products with most of the `clues`, which map a key to its share of a term. */
   search(clues, limit) {
-    const scores = new Float32Array(this.size);
+    if (this.#scores.length < this.size)
+      this.#scores = new Float32Array(this.size);
+    const scores = this.#scores.fill(0);
     for (const [key, share] of clues) {
       const weight = share * this.weightOf(key);
       for (const slot of this.#postings.get(key)) scores[slot] += weight;

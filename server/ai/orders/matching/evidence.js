@@ -5,7 +5,8 @@ import { describe } from './keys.js';
 
 const HALF_A_WORD = 0.5;
 const ASIDE = 0.4;
-const SHORT_WORDING = 5;
+const MANY_TERMS = 5;
+const FEW_DIFFERENCES = 2;
 const TELLING_MODEL_LENGTH = 6;
 
 const isEdition = term => is(term, 'edition') || term.key === 'plus';
@@ -74,10 +75,7 @@ function coverage({ wording, name, credit, unmet, unasked }, catalogue) {
   return {
     said,
     allSaid,
-    muchSaid: Math.min(
-      1,
-      (wording.terms.length - unmet.length) / SHORT_WORDING,
-    ),
+    muchSaid: Math.min(1, (wording.terms.length - unmet.length) / MANY_TERMS),
     named: allSaid ? 1 : named,
     allNamed: unasked.length === 0 && (name.length > 1 || allSaid),
   };
@@ -133,27 +131,26 @@ function objections(
   const kind = kindOf(name) ?? kindOf(details);
   const kinds = kind && wording.kind ? [kind, wording.kind] : [];
   const accessories = [kind, wording.kind].filter(isAccessory);
-  // Each word of a short wording was chosen; a long one is partly sales talk.
-  const brevity = Math.min(1, SHORT_WORDING / wording.terms.length);
+  // A lone difference is meant. One among many may be only sales talk.
+  const force = Math.min(1, FEW_DIFFERENCES / unmet.length);
   return {
     otherColour: [unmet, unasked].every(terms => terms.some(isColour)),
-    otherKind: brevity * kinds.some(isLeft),
+    otherKind: force * kinds.some(isLeft),
     otherRole:
-      brevity *
+      force *
       (accessories.length === 1 && isLeft(accessories[0])) *
       (wording.kind ? 1 : 0.5),
-    otherBrand: brevity * (brands.length > 0 && brands.every(isLeft)),
+    otherBrand: force * (brands.length > 0 && brands.every(isLeft)),
     otherFigure:
-      brevity * unmet.some(term => unasked.some(other => isRival(term, other))),
+      force * unmet.some(term => unasked.some(other => isRival(term, other))),
     otherSize:
-      brevity *
+      force *
       unmet.some(
         ({ unit }) => unit && unasked.some(term => term.unit === unit),
       ),
-    unmetEdition:
-      brevity * unmet.some(term => isEdition(term) || isLetter(term)),
+    unmetEdition: force * unmet.some(term => isEdition(term) || isLetter(term)),
     unaskedEdition:
-      brevity *
+      force *
       (unasked.some(isEdition) &&
         !wording.terms.every(term => term === wording.kind)),
   };

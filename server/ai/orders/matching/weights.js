@@ -1,30 +1,30 @@
 // What each piece of evidence adds to the log-odds of a match. docs/order-entry.md
 // says how these were fitted and what they score.
-const BASE = -4.5;
+const BASE = -4.7;
 
 const WEIGHTS = {
-  muchSaid: 3.9,
-  variantInColour: 2.3,
-  said: 3,
-  named: 1.9,
-  allSaid: 2.3,
-  allNamed: 2.2,
-  sameModel: 1,
-  closeModel: 3.2,
-  wholeModel: 2.7,
-  letterModel: 3,
-  variantModel: -1.1,
-  siblingModel: -1.3,
-  strangeModel: -2.7,
-  otherKind: -1.5,
-  otherRole: -3.1,
-  otherBrand: -3.3,
-  otherColour: -3.4,
-  otherFigure: -2.1,
-  otherSize: -0.6,
+  muchSaid: 2.9,
+  variantInColour: 2.5,
+  said: 2.9,
+  named: 1.7,
+  allSaid: 3,
+  allNamed: 2.5,
+  sameModel: 1.3,
+  closeModel: 3.9,
+  wholeModel: 3.2,
+  letterModel: 4,
+  variantModel: -1,
+  siblingModel: -1.9,
+  strangeModel: -3.2,
+  otherKind: -3.1,
+  otherRole: -3.5,
+  otherBrand: -4.9,
+  otherColour: -4.7,
+  otherFigure: -4.5,
+  otherSize: -1.9,
   onlyFitsModel: -4.4,
-  unmetEdition: -3.1,
-  unaskedEdition: -2.7,
+  unmetEdition: -3.6,
+  unaskedEdition: -4.2,
 };
 
 export const scoreOf = evidence =>

@@ -46,9 +46,12 @@ export function refinement(topic, { phrase, count, line }, match) {
 }
 
 /** A stray size, or the tail of a long description, is not a further product. */
-export function isLeftOver({ terms, product }, { count, line }, topic) {
-  if (count || product || terms.some(isKind)) return false;
-  return topic?.line === line || terms.every(isDetail);
+export function isLeftOver({ terms, product }, { count, intent, line }, topic) {
+  if (count || terms.some(isKind)) return false;
+  return (
+    (!product && topic?.line === line) ||
+    (!intent && terms.every(term => is(term, 'size', 'colour')))
+  );
 }
 
 /** Whether the terms are a shorter way to name an item: "the fridge" for "Frost 470 L fridge". */

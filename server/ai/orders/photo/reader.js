@@ -2,6 +2,7 @@
 // one photo at a time, started on demand and stopped when idle.
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { getPriority, setPriority } from 'node:os';
 import { Refusal } from '../../../http/refusals.js';
 
 export const MOST_PHOTOS_WAITING = 6;
@@ -9,6 +10,7 @@ const MOST_PIXELS = 2_500_000;
 const LONGEST_SIDE = 3900;
 // The detector misses text at the very edge, and cannot take a sliver.
 const MARGIN = 16;
+const NICENESS = 4;
 const IDLE_MS = 5 * 60_000;
 const PATIENCE_MS = 60_000;
 
@@ -23,6 +25,8 @@ function startChild() {
     execArgv: [],
     env: { ORT_DISABLE_TELEMETRY: '1' },
   });
+  // Postings come first when the processor is short.
+  setPriority(started.pid, Math.max(getPriority(), NICENESS));
   // It ends with the server, and does not keep the server from ending.
   started.unref();
   started.channel.unref();
