@@ -1,3 +1,4 @@
+import { labelPhoto } from '../support/labels.js';
 import { line } from '../support/shop.js';
 import { openStockedShop } from '../support/stockedShop.js';
 import { expect, server, test } from './support/fixtures.js';
@@ -32,6 +33,14 @@ test('a subsidy goes from its sale, through a rejection, to settlement', async (
   await phone.tap('Save');
   await phone.see('Refund recorded');
   expect(await shop.cash()).toBe('2549.00');
+
+  const gallery = phone.page.waitForEvent('filechooser');
+  await phone.tap('Choose photo');
+  const buffer = await labelPhoto({ Code128: 'A1' });
+  await (
+    await gallery
+  ).setFiles({ name: 'old.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(phone.control('button', 'Photo 1')).toBeVisible();
 
   await takeStep('Submit', 'Awaiting approval');
   await takeStep('Reject', 'Needs a decision');
