@@ -50,29 +50,31 @@ export async function buy(day, store, items) {
   }
 }
 
-/** A line of goods that are on the store's shelf, which it buys first if they are not. */
-export async function fromShelf(day, store, product, qty = 1) {
+/** Up to `qty` free serials of a tracked product, or for other goods only how many there are. */
+async function lookOnShelf(store, product, qty) {
   const place = { productId: product.id, warehouseId: store.warehouseId };
-  const [level] = await store.manager.list('/stock', place);
-  if ((level?.available ?? 0) < qty)
-    await buy(day, store, [{ product, qty: day.isLongAgo ? qty : qty + 1 }]);
-
-  const units = product.serialTracked
-    ? await store.manager.list('/serials', {
-        ...place,
-        status: 'in_stock',
-        onHand: true,
-      })
-    : [];
+  if (!product.serialTracked) {
+    const [level] = await store.manager.list('/stock', place);
+    return { available: level?.available ?? 0, serials: [] };
+  }
+  const units = await store.manager.list('/serials', {
+    ...place,
+    status: 'in_stock',
+    onHand: true,
+  });
   const serials = units
     .filter(unit => !unit.reservationId)
     .map(unit => unit.serial);
-  return {
-    productId: product.id,
-    qty,
-    unitPrice: product.price,
-    serials: serials.slice(0, qty),
-  };
+  return { available: serials.length, serials: serials.slice(0, qty) };
+}
+
+/** A line of goods that are on the store's shelf, which it buys first if they are not. */
+export async function fromShelf(day, store, product, qty = 1) {
+  const { available, serials } = await lookOnShelf(store, product, qty);
+  if (available >= qty)
+    return { productId: product.id, qty, unitPrice: product.price, serials };
+  await buy(day, store, [{ product, qty: day.isLongAgo ? qty : qty + 2 }]);
+  return fromShelf(day, store, product, qty);
 }
 
 export async function restock(day, store) {

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import pg from 'pg';
 
 const { builtins, getTypeParser } = pg.types;
@@ -13,34 +14,38 @@ types.setTypeParser(builtins.TIMESTAMPTZ, text =>
 const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
 
-const statementNames = new Map();
-
-function statementName(text) {
-  if (!statementNames.has(text))
-    statementNames.set(text, `s${statementNames.size}`);
-  return statementNames.get(text);
-}
-
 const camelCase = name =>
   name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
-function toRecords({ fields, rows }) {
-  const names = fields.map(field => camelCase(field.name));
-  return rows.map(values => {
-    const record = {};
-    names.forEach((name, index) => {
-      record[name] = values[index];
-    });
-    return record;
+function toRecord(names, values) {
+  const record = {};
+  names.forEach((name, index) => {
+    record[name] = values[index];
   });
+  return record;
+}
+
+const preparedStatements = new Map();
+
+function prepared(text) {
+  if (!preparedStatements.has(text))
+    preparedStatements.set(text, { name: `s${preparedStatements.size}` });
+  return preparedStatements.get(text);
 }
 
 /** Queries take a `sql` template and answer records with camelCase fields. */
 function queriesOn(send) {
   /** Statements are prepared once. `replan` is for those whose best plan depends on the values. */
   async function rows({ text, values }, { replan = false } = {}) {
-    const name = replan ? undefined : statementName(text);
-    return toRecords(await send({ name, text, values, rowMode: 'array' }));
+    const statement = replan ? {} : prepared(text);
+    const result = await send({
+      name: statement.name,
+      text,
+      values,
+      rowMode: 'array',
+    });
+    statement.fields ??= result.fields.map(field => camelCase(field.name));
+    return result.rows.map(row => toRecord(statement.fields, row));
   }
   return {
     rows,
@@ -62,10 +67,10 @@ async function inTransaction(pool, work) {
   const db = { ...queriesOn(send), transaction: inner => inner(db) };
   let isBroken = false;
   try {
-    await client.query('begin');
-    const result = await Promise.resolve(db)
-      .then(work)
-      .finally(() => (hasEnded = true));
+    const [, result] = await Promise.all([
+      client.query('begin'),
+      Promise.resolve(db).then(work),
+    ]).finally(() => (hasEnded = true));
     await client.query('commit');
     return result;
   } catch (error) {
@@ -76,6 +81,13 @@ async function inTransaction(pool, work) {
   }
 }
 
+/** Sends the queries that are started together as one packet. */
+class BatchingSocket extends Socket {
+  uncork() {
+    process.nextTick(() => super.uncork());
+  }
+}
+
 /** `connection` is whatever `pg` takes: `{ connectionString }` or its parts. */
 export function openDatabase(connection) {
   const pool = new pg.Pool({
@@ -83,6 +95,7 @@ export function openDatabase(connection) {
     types,
     // Queries started together on one transaction share a round trip, and run in order.
     pipeline: true,
+    stream: () => new BatchingSocket(),
     connectionTimeoutMillis: 10_000,
     // Compiling a query costs more than any of ours takes to run.
     options: '-c jit=off -c random_page_cost=1.1',

@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
-/** What the entry point handed in. docs/architecture.md lists its parts. */
+/** What the entry point handed in. docs/phone.md lists its parts. */
 export const useDevice = create(() => ({}));

@@ -19,6 +19,9 @@ function selectReferences({ user, company }, draft) {
       ${jsonRecord(sql`
         select p.type, p.name, p.store_id as "storeId" from parties p
         where p.id = ${draft.partyId} and ${partyVisibleTo(user)}`)} as party,
+      ${jsonRecord(sql`
+        select customer_id as "customerId", rating is null and status <> 'cancelled' as "takesParts"
+        from service_jobs where id = ${draft.jobId} and store_id = ${draft.storeId}`)} as job,
       array(select id from accounts where store_id = ${draft.storeId} order by position) as account_ids`;
 }
 
@@ -54,11 +57,23 @@ function checkParty(draft, party) {
   }
 }
 
+function checkJob({ jobId, type, partyId }, job) {
+  if (!jobId) return;
+  const { customerId, takesParts } = found(job, 'job', { field: 'jobId' });
+  if (type !== 'sale' || partyId !== customerId)
+    throw invalid('partyId', "A job's parts are sold to its customer.");
+  if (!takesParts)
+    throw invalid(
+      'jobId',
+      'That job has been rated or cancelled, and takes no more parts.',
+    );
+}
+
 /** The draft with the records that it names, once each is known to be one that this user may use. */
 export async function withReferences(context, draft) {
   const { db, user, company } = context;
   const productIds = unique(draft.lines.map(line => line.productId));
-  const [{ accountIds, party, ...places }, products] = await Promise.all([
+  const [{ accountIds, party, job, ...places }, products] = await Promise.all([
     db.row(selectReferences(context, draft)),
     // The lock keeps serial tracking from changing under us.
     db.rows(sql`
@@ -67,6 +82,7 @@ export async function withReferences(context, draft) {
 
   checkWarehouses(user, draft, places);
   checkParty(draft, party);
+  checkJob(draft, job);
   const accountId = draft.accountId ?? accountIds[0];
   if (!accountIds.includes(accountId))
     throw invalid('accountId', 'Choose an account of this store.');
