@@ -34,6 +34,23 @@ test('another brand, model, size, colour or edition is not the product', () => {
   );
 });
 
+test('one difference outweighs a long name that otherwise agrees', () => {
+  const name = 'Apple iPhone 15 Pro Max 256GB Black Titanium';
+  const catalogue = catalogueOf({ phone: [name] });
+  assert.equal(match(name, catalogue).product.id, 'phone');
+  for (const change of [
+    ['15', '14'],
+    ['256', '512'],
+    ['Black', 'Blue'],
+    ['Apple', 'Sony'],
+  ])
+    assert.equal(
+      match(name.replace(...change), catalogue).product,
+      null,
+      change.join(' to '),
+    );
+});
+
 test('two equally good products leave a wording unmatched, however long their names', () => {
   const catalogue = catalogueOf({
     short: ['Frost fridge 200'],

@@ -92,7 +92,8 @@ const brand = `
   philips 飞利浦, dyson 戴森, lenovo 联想, dell 戴尔, hp 惠普, canon 佳能
   toshiba 东芝, hitachi 日立, daikin 大金, whirlpool 惠而浦, electrolux 伊莱克斯
   little_swan 小天鹅, supor 苏泊尔, joyoung 九阳, galanz 格兰仕, skyworth 创维
-  fotile 方太, casarte 卡萨帝, ronshen 容声, ecovacs 科沃斯, lg lg_electronics`;
+  fotile 方太, casarte 卡萨帝, ronshen 容声, ecovacs 科沃斯, lg lg_electronics
+  aux 奥克斯, changhong 长虹, konka 康佳, miele 美诺, beko 倍科, tcl`;
 
 const edition = `
   pro professional, max, mini, ultra, lite, se, xl`;
@@ -108,7 +109,7 @@ const feature = `
   electric 电动
   smart 智能
   robot robotic 机器人 扫地机 扫地机器人
-  wifi wi_fi
+  wifi wi_fi, hdmi, usb, ethernet, hepa, 4k uhd ultra_hd, mini_led, combo combination, machine
   wall, big large, small, compact, quiet 静音, digital, portable 便携, 节能, 家用, 全自动`;
 
 const unit = `

@@ -124,6 +124,9 @@ export const is = (token, ...types) => types.includes(token?.type);
 
 export const isKind = token => is(token, 'kind', 'accessory');
 
+export const isAccessory = token => is(token, 'accessory');
+export const isColour = token => is(token, 'colour');
+
 export const isSpoken = token => /[\p{L}\d]/u.test(token.text);
 
 /** The tokens of a name, without its punctuation. */

@@ -37,6 +37,15 @@ export const isModel = ({ key, terms }) =>
   key.length >= (/[a-z]/.test(key) ? 3 : 5) &&
   !SPECIFICATION.test(key);
 
+export const isModelTerm = term => isModel({ key: term.key, terms: [term] });
+
+/** Whether two figures could be of the same thing, such as 55 and 65 inches. */
+export const isRival = (one, other) =>
+  [one, other].every(
+    term => is(term, 'number', 'size') && !isModelTerm(term),
+  ) &&
+  (!one.unit || !other.unit || one.unit === other.unit);
+
 const isWhole = ({ terms }) => terms.length === 1;
 const isFigure = ({ key }) => /^\d{2,}$/.test(key);
 
