@@ -7,12 +7,11 @@ import { latestContacts, refusesContact } from './calls/contacts.js';
 import { suggestFor } from './calls/suggestions.js';
 import { dayOf } from './days.js';
 import { readHistories } from './histories.js';
-import { preferencesOf } from './preferences.js';
+import { readPreferences } from './preferences.js';
 import { profileOf } from './profile.js';
 import { openStudy } from './study/study.js';
 
 const NO_PURCHASES = {
-  history: { lines: [] },
   standing: null,
   purchases: 0,
   spent: ZERO,
@@ -67,7 +66,7 @@ export async function customerInsight(context, id) {
     context,
     id,
   );
-  const { purchases, spent, prediction, history } = profile;
+  const { purchases, spent, prediction } = profile;
   return {
     name: customer.name,
     storeIds: context.storeIds,
@@ -75,7 +74,7 @@ export async function customerInsight(context, id) {
     spent,
     purchaseFrequency: profile,
     repeatPurchaseRate: purchases > 0 ? (purchases - 1) / purchases : null,
-    ...preferencesOf(history.lines),
+    ...(await readPreferences(context, sql`${id}`)),
     prediction,
     accuracy: describeAccuracy(findings),
     suggestions,

@@ -1,6 +1,6 @@
 import { addMonths } from '@nameplate/common/dates';
 import { groupBy, unique } from '@nameplate/common/lists';
-import { sql } from '../../db/sql.js';
+import { jsonList, sql } from '../../db/sql.js';
 import { withKind } from './appliances.js';
 import { dayInSql } from './days.js';
 import { purchasesOf } from './purchases.js';
@@ -8,13 +8,15 @@ import { purchasesOf } from './purchases.js';
 const REPAIRS_COUNT_FOR_MONTHS = 24;
 
 // A return or void carries its sale's id and day, so it cancels within the group.
-const keptLines = (storeIds, customerIds) => sql`
-  select party_id, sale_id, product_id, store_id,
-    ${dayInSql(sql`purchased_on`)} as day, ${dayInSql(sql`min(date)`)} as delivery_day,
-    sum(qty) as qty, sum(revenue) as spent
+// One JSON value is parsed several times faster than as many rows.
+const keptLines = (storeIds, customerIds) =>
+  sql`select ${jsonList(sql`
+  select party_id as "partyId", sale_id as "saleId", product_id as "productId", store_id as "storeId",
+    ${dayInSql(sql`purchased_on`)} as day, ${dayInSql(sql`min(date)`)} as "deliveryDay",
+    sum(qty) as qty, sum(revenue)::text as spent, sum(revenue) as amount
   from sales_entries where party_id = any(${customerIds}) and store_id = any(${storeIds})
   group by party_id, sale_id, product_id, store_id, purchased_on having sum(qty) > 0
-  order by min(date), min(id)`;
+  order by min(date), min(id)`)} as all_lines`;
 
 const repeatedRepairs = ({ storeIds, today }, customerIds) => sql`
   select u.customer_id, u.sale_id, u.product_id, u.serial,
@@ -51,8 +53,8 @@ export async function readHistories(
   products = new Map(),
 ) {
   const { db, storeIds } = context;
-  const [allLines, repairs] = await Promise.all([
-    db.rows(keptLines(storeIds, customerIds), { replan: true }),
+  const [{ allLines }, repairs] = await Promise.all([
+    db.row(keptLines(storeIds, customerIds), { replan: true }),
     db.rows(repeatedRepairs(context, customerIds), { replan: true }),
   ]);
   await addMissingProducts(context, products, allLines);
@@ -69,8 +71,8 @@ export async function readHistories(
 
 export const isAppliance = line => !line.product.isAccessory;
 
-/** For comparing prices. Sums of money go through money.js. */
-export const unitPriceOf = line => line.spent / line.qty;
+/** A line's `amount` is its `spent` as a float, for models and comparisons only. */
+export const unitPriceOf = line => line.amount / line.qty;
 
 export const appliancesByKind = lines =>
   groupBy(lines.filter(isAppliance), line => line.product.kind);

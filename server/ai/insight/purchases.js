@@ -1,22 +1,25 @@
-import { groupBy } from '@nameplate/common/lists';
-import { median, pairs, sum } from 'd3-array';
+import { median, pairs } from 'd3-array';
 
-const breadthOf = lines =>
-  lines.length === 1
-    ? 1
-    : new Set(
-        lines.map(({ product }) => `${product.category}\n${product.brand}`),
-      ).size;
+const isSameSort = (a, b) => a.category === b.category && a.brand === b.brand;
 
 /** One customer's lines as the models take them: a purchase for each day, oldest first. */
-export const purchasesOf = lines =>
-  [...groupBy(lines, line => line.day).values()]
-    .map(ofDay => ({
-      day: ofDay[0].day,
-      amount: sum(ofDay, line => line.spent),
-      breadth: breadthOf(ofDay),
-    }))
-    .sort((a, b) => a.day - b.day);
+export function purchasesOf(lines) {
+  const purchases = [];
+  let sorts;
+  for (const { day, amount, product } of [...lines].sort(
+    (a, b) => a.day - b.day,
+  )) {
+    if (purchases.at(-1)?.day !== day) {
+      purchases.push({ day, amount: 0, breadth: 0 });
+      sorts = [];
+    }
+    if (!sorts.some(other => isSameSort(other, product))) sorts.push(product);
+    const purchase = purchases.at(-1);
+    purchase.amount += amount;
+    purchase.breadth = sorts.length;
+  }
+  return purchases;
+}
 
 export const gapsOf = purchases =>
   pairs(purchases, (earlier, later) => later.day - earlier.day);

@@ -1,6 +1,7 @@
 // Leads from the age and health of what a customer owns.
 import { addMonths } from '@nameplate/common/dates';
 import { DAYS_A_YEAR } from '@nameplate/common/insight';
+import { LRUCache } from 'lru-cache';
 import { dateOf, dayOf } from '../days.js';
 import { isAppliance } from '../histories.js';
 import { accessoryFor, anotherLike, popularAndMissing } from './wants.js';
@@ -8,57 +9,59 @@ import { accessoryFor, anotherLike, popularAndMissing } from './wants.js';
 const REPLACE_AT_SHARE_OF_LIFE = 0.9;
 const UPGRADE_AT_SHARE_OF_LIFE = 0.6;
 const WARRANTY_NOTICE_DAYS = 30;
-const SLACK_DAYS = 5;
 
 /** Only the newest of each kind counts: it is taken to have replaced the others. */
-export const ageLeads = ({ owned, today }) =>
-  [...owned.values()].flatMap(ofKind => {
+export function findAged({ owned, today }, add) {
+  for (const ofKind of owned.values()) {
     const line = ofKind.at(-1);
     const age = today - line.deliveryDay;
-    const worn = line.product.years && age / DAYS_A_YEAR / line.product.years;
-    if (!worn || worn < UPGRADE_AT_SHARE_OF_LIFE) return [];
+    const worn = line.product.years
+      ? age / DAYS_A_YEAR / line.product.years
+      : 0;
+    if (worn < UPGRADE_AT_SHARE_OF_LIFE) continue;
     const isDue = worn >= REPLACE_AT_SHARE_OF_LIFE;
-    return {
-      kind: isDue ? 'replacement' : 'upgrade',
-      age,
-      line,
-      wants: [{ ...anotherLike(line), needsSubsidy: !isDue }],
-    };
-  });
+    const wants = [{ ...anotherLike(line), needsSubsidy: !isDue }];
+    add({ kind: isDue ? 'replacement' : 'upgrade', age, line, wants });
+  }
+}
 
-export const repairLeads = ({ lines, repairs, owned, today }) =>
-  repairs.flatMap(({ saleId, productId, serial, jobs }) => {
+export function findOftenRepaired({ lines, repairs, owned, today }, add) {
+  for (const { saleId, productId, serial, jobs } of repairs) {
     const line = lines.find(
       sold => sold.saleId === saleId && sold.productId === productId,
     );
-    if (!line || !isAppliance(line)) return [];
+    if (!line || !isAppliance(line)) continue;
     const newest = owned.get(line.product.kind).at(-1);
     const wasReplaced =
       newest.saleId !== saleId && today - newest.deliveryDay < 2 * DAYS_A_YEAR;
-    if (wasReplaced) return [];
-    const wants = [anotherLike(line)];
-    return { kind: 'repairs', serial, jobs, line, wants };
-  });
-
-function warrantyEndingSoon({ deliveryDay, product }, today) {
-  const months = product.warrantyMonths;
-  // Calendar arithmetic is slow, so a rough sum rules out most lines first.
-  const roughlyLeft = deliveryDay + (months * DAYS_A_YEAR) / 12 - today;
-  const isNear =
-    roughlyLeft > -SLACK_DAYS &&
-    roughlyLeft < WARRANTY_NOTICE_DAYS + SLACK_DAYS;
-  if (months === 0 || !isNear) return null;
-  const endsOn = addMonths(dateOf(deliveryDay), months);
-  const daysLeft = dayOf(endsOn) - today;
-  return daysLeft >= 0 && daysLeft <= WARRANTY_NOTICE_DAYS ? endsOn : null;
+    if (!wasReplaced)
+      add({ kind: 'repairs', serial, jobs, line, wants: [anotherLike(line)] });
+  }
 }
 
-export function warrantyLeads(customer) {
-  for (const line of customer.lines.filter(isAppliance)) {
-    const endsOn = warrantyEndingSoon(line, customer.today);
-    if (!endsOn) continue;
-    const wants = [accessoryFor(line), ...popularAndMissing(customer)];
-    return [{ kind: 'warranty', endsOn, line, wants, standsAlone: true }];
-  }
-  return [];
+// Calendar arithmetic is slow, and a refit asks the same few thousand sums of it.
+const warrantyEnds = new LRUCache({
+  max: 20_000,
+  memoMethod: (_key, _stale, { context: { deliveryDay, product } }) =>
+    dayOf(addMonths(dateOf(deliveryDay), product.warrantyMonths)),
+});
+
+const warrantyEndOf = line =>
+  warrantyEnds.memo(`${line.deliveryDay}+${line.product.warrantyMonths}`, {
+    context: line,
+  });
+
+export function findEndingWarranty(customer, add) {
+  const isNear = day =>
+    day >= customer.today && day <= customer.today + WARRANTY_NOTICE_DAYS;
+  const line = customer.lines.find(
+    sold =>
+      isAppliance(sold) &&
+      sold.product.warrantyMonths > 0 &&
+      isNear(warrantyEndOf(sold)),
+  );
+  if (!line) return;
+  const endsOn = dateOf(warrantyEndOf(line));
+  const wants = [accessoryFor(line), ...popularAndMissing(customer)];
+  add({ kind: 'warranty', endsOn, line, wants, standsAlone: true });
 }

@@ -1,18 +1,23 @@
 // A lead is a reason to call, found in a history alone: its `kind`, the `line`
 // behind it, and `wants`: the sorts of product that would answer it, best first.
 import { appliancesByKind } from '../histories.js';
-import { accessoryLeads, refillLeads, togetherLeads } from './additions.js';
-import { ageLeads, repairLeads, warrantyLeads } from './ageing.js';
-import { slippingLeads } from './slipping.js';
+import {
+  findMissingAccessories,
+  findDueRefills,
+  findFollowOns,
+} from './additions.js';
+import { findAged, findOftenRepaired, findEndingWarranty } from './ageing.js';
+import { findSlipping } from './slipping.js';
 
+// Where two leads want the same kind of product, the earlier gets it.
 const FINDERS = [
-  repairLeads,
-  ageLeads,
-  refillLeads,
-  accessoryLeads,
-  togetherLeads,
-  slippingLeads,
-  warrantyLeads,
+  findOftenRepaired,
+  findAged,
+  findDueRefills,
+  findMissingAccessories,
+  findFollowOns,
+  findSlipping,
+  findEndingWarranty,
 ];
 
 // The share of such calls taken to end in a sale. These are assumptions, and only set the order.
@@ -41,7 +46,9 @@ export function findLeads(
     standing,
     today,
   };
-  return FINDERS.flatMap(find => find(customer));
+  const leads = [];
+  for (const find of FINDERS) find(customer, lead => leads.push(lead));
+  return leads;
 }
 
 /** The price times the take-up, halved for the least likely buyer and raised by half for the likeliest. */

@@ -12,17 +12,15 @@ const staplesOf = ({ owned }) =>
     .filter(ofKind => hasHabit(purchasesOf(ofKind)))
     .map(ofKind => anotherLike(ofKind.at(-1)));
 
-export function slippingLeads(customer) {
+export function findSlipping(customer, add) {
   const { standing, purchases, lines, today } = customer;
-  if (standing !== 'slipping_away') return [];
-  return [
-    {
-      kind: 'slipping_away',
-      gap: hasHabit(purchases) ? gapOf(purchases) : null,
-      age: today - purchases.at(-1).day,
-      line: lines.at(-1),
-      wants: [...staplesOf(customer), ...popularAndMissing(customer)],
-      standsAlone: true,
-    },
-  ];
+  if (standing !== 'slipping_away') return;
+  add({
+    kind: 'slipping_away',
+    gap: hasHabit(purchases) ? gapOf(purchases) : null,
+    age: today - purchases.at(-1).day,
+    line: lines.at(-1),
+    wants: [...staplesOf(customer), ...popularAndMissing(customer)],
+    standsAlone: true,
+  });
 }

@@ -4,7 +4,6 @@ import { sql } from '../../../db/sql.js';
 import { findProducts, toOffer } from '../calls/offers.js';
 import { quoteOf, sentences } from '../calls/wording.js';
 
-const MOST_ACCESSORIES = 10;
 const MOST_REASONS = 3;
 
 const APPROACHES = {
@@ -29,12 +28,11 @@ async function describeReasons({ db }, members) {
 }
 
 /** The accessory in stock that fits most of what the members own. */
-async function widestFit(context, lines) {
-  const wants = await context.db.rows(sql`
-    select array[accessory_id] as product_ids, sum(qty)::bigint as units
-    from unnest(${lines.map(line => line.productId)}::uuid[], ${lines.map(line => line.qty)}::bigint[])
-      as owned (product_id, qty) join accessory_fits using (product_id)
-    group by accessory_id order by units desc, accessory_id limit ${MOST_ACCESSORIES}`);
+async function widestFit(context, { fittingAccessories }) {
+  const wants = fittingAccessories.map(({ id, units }) => ({
+    productIds: [id],
+    units,
+  }));
   const products = await findProducts(context, wants);
   const want = wants.find(each => products.get(each).length > 0);
   if (!want) return null;
@@ -43,12 +41,12 @@ async function widestFit(context, lines) {
 }
 
 /** One message for a whole segment. It offers no appliance, as some of them may just have bought one. */
-export async function campaignFor(context, { standing }, members, lines) {
+export async function campaignFor(context, { standing }, members, preferences) {
   const { user, company } = context;
   const [title, opening] = APPROACHES[standing] ?? KEEP_IN_TOUCH;
   const [reason, offer] = await Promise.all([
     describeReasons(context, members),
-    widestFit(context, lines),
+    widestFit(context, preferences),
   ]);
   const message = sentences(
     `Hello, it's ${user.name} at ${company.name}.`,

@@ -4,7 +4,11 @@ import { sql } from '../../../db/sql.js';
 import { checkStore } from '../../../http/access.js';
 import { describeAccuracy } from '../accuracy.js';
 import { listCalls } from '../calls/callList.js';
-import { preferencesOf, shareOf } from '../preferences.js';
+import {
+  readPreferences,
+  readSpendByCategory,
+  shareOf,
+} from '../preferences.js';
 import { openProfiles } from '../study/study.js';
 import { campaignFor } from './campaign.js';
 import { compareWithEveryone, membersOf } from './members.js';
@@ -29,32 +33,7 @@ async function resolveSegment(context, asked) {
   return { name: describeSegment(asked, names), rules: asked };
 }
 
-const salesByProduct = ({ storeIds }, members) => sql`
-  from (
-    select product_id, sum(qty) as qty, sum(revenue) as spent from sales_entries
-    where store_id = any(${storeIds}) and party_id in (select party_id ${members})
-    group by product_id having sum(qty) > 0
-  ) sold join products p on p.id = sold.product_id`;
-
-/** All that the members bought, as one line for each product. */
-async function readLines(context, members) {
-  const rows = await context.db.rows(
-    sql`select sold.*, p.category, p.brand, p.is_accessory ${salesByProduct(context, members)}`,
-    { replan: true },
-  );
-  return rows.map(({ productId, qty, spent, ...product }) => ({
-    productId,
-    qty,
-    spent,
-    product,
-  }));
-}
-
-const readCategories = (context, members) =>
-  context.db.rows(
-    sql`select p.category, sum(spent) as spent ${salesByProduct(context, members)} group by 1`,
-    { replan: true },
-  );
+const idsOf = members => sql`select party_id ${members}`;
 
 export async function segmentInsight(outer, asked) {
   const { name, rules } = await resolveSegment(outer, asked);
@@ -62,14 +41,13 @@ export async function segmentInsight(outer, asked) {
   const context = { ...outer, storeIds };
   const study = await openProfiles(context);
   const members = membersOf(context, study, rules);
-  const [comparison, lines, categories, suggestions] = await Promise.all([
+  const [comparison, preferences, categories, suggestions] = await Promise.all([
     compareWithEveryone(context, study, rules),
-    readLines(context, members),
-    readCategories(context, membersOf(context, study)),
+    readPreferences(context, idsOf(members)),
+    readSpendByCategory(context, idsOf(membersOf(context, study))),
     listCalls(context, study, { rules, most: MOST_SUGGESTIONS }),
   ]);
   const { segment: figures, everyone } = comparison;
-  const preferences = preferencesOf(lines);
   const everyones = indexBy(categories, 'category');
 
   return {
@@ -91,8 +69,8 @@ export async function segmentInsight(outer, asked) {
     prediction: figures.chanceOfBuying === null ? null : figures,
     accuracy: describeAccuracy(study.findings),
     campaign:
-      lines.length > 0
-        ? await campaignFor(context, rules, members, lines)
+      figures.customers > 0
+        ? await campaignFor(context, rules, members, preferences)
         : null,
     suggestions,
   };

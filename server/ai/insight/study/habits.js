@@ -88,10 +88,7 @@ function refillsOf(histories) {
   return commonest(
     [...groupBy(uses, use => use.productId)].filter(isUsedUp),
     MOST_REFILLS,
-  ).map(([productId, buyers]) => ({
-    productId,
-    gap: median(buyers, ({ gap }) => gap),
-  }));
+  ).map(([productId, buyers]) => [productId, median(buyers, ({ gap }) => gap)]);
 }
 
 export function learnHabits(histories) {
@@ -105,6 +102,6 @@ export function learnHabits(histories) {
         sum(purchases, purchase => purchase.amount),
       ) ?? 0,
     kinds: kindsOf(histories),
-    refills: refillsOf(histories),
+    refillGaps: Object.fromEntries(refillsOf(histories)),
   };
 }

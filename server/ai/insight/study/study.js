@@ -10,7 +10,7 @@ import { readHistories } from '../histories.js';
 import { eventsSince, lockOf, writeProfiles } from './profiles.js';
 
 // Raise it when the shape of the findings changes, so that no release reads another's.
-const FORMAT = 2;
+const FORMAT = 3;
 // Below this many sales entries, each one changes what the shop's habits are.
 const YOUNG_SHOP_ENTRIES = 500;
 // Up to this many customers, a refit is quick enough to wait for.
