@@ -167,7 +167,7 @@ export async function trade(day) {
       await restock(day, store);
   }
 
-  const growth = 2.1 * 0.65 ** (daysAgo / 365);
+  const growth = 1.7 * 0.7 ** (daysAgo / 365);
   const expected =
     growth * SEASON[date.month()] * (WEEKEND.includes(date.day()) ? 1.5 : 0.8);
   for (let count = random.about(expected); count > 0; count -= 1) {

@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useId, useRef, useState } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -106,6 +106,7 @@ export function Sheet(props) {
   // The library ignores a close or an open that comes mid-slide. So each opening
   // gets a panel of its own, which is taken away once it has had time to leave.
   const [panelKey, setPanelKey] = useState(0);
+  const id = useId();
   useAndroidBack(props.toggle);
   useEffect(() => {
     if (isOpen) {
@@ -119,8 +120,8 @@ export function Sheet(props) {
 
   if (!panelKey) return null;
   return (
-    <Portal key={panelKey}>
-      <Panel {...props} />
+    <Portal>
+      <Panel key={`${id} ${panelKey}`} {...props} />
     </Portal>
   );
 }

@@ -1,23 +1,49 @@
+// On node:http, which adds far less time of its own than fetch does.
+import { once } from 'node:events';
+import http from 'node:http';
+
+const agent = new http.Agent({ keepAlive: true });
+
+async function encode(body) {
+  if (body === undefined) return {};
+  if (!(body instanceof FormData))
+    return {
+      type: 'application/json',
+      bytes: Buffer.from(JSON.stringify(body)),
+    };
+  const form = new Response(body);
+  return {
+    type: form.headers.get('content-type'),
+    bytes: Buffer.from(await form.arrayBuffer()),
+  };
+}
+
 /** Calls the API as one user. `get`, `post` and the rest answer the body, and throw a refusal. */
 export function createClient(url, token) {
-  async function request(method, path, body, headers = {}) {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(`${url}/api${path}`, {
-      method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(isJson && { 'content-type': 'application/json' }),
-        ...headers,
-      },
-      body: isJson ? JSON.stringify(body) : body,
+  async function request(method, path, body, extraHeaders) {
+    const { type, bytes } = await encode(body);
+    const headers = {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(type && { 'content-type': type, 'content-length': bytes.length }),
+      ...extraHeaders,
+    };
+    const response = await new Promise((resolve, reject) => {
+      http
+        .request(`${url}/api${path}`, { method, headers, agent }, resolve)
+        .on('error', reject)
+        .end(bytes);
     });
-    const answersJson = response.headers.get('content-type')?.includes('json');
+    const chunks = [];
+    await once(
+      response.on('data', chunk => chunks.push(chunk)),
+      'end',
+    );
+    const answer = Buffer.concat(chunks);
+    const isJson = response.headers['content-type']?.includes('json');
     return {
-      status: response.status,
+      status: response.statusCode,
       headers: response.headers,
-      body: answersJson
-        ? await response.json()
-        : Buffer.from(await response.arrayBuffer()),
+      body: isJson ? JSON.parse(answer) : answer,
     };
   }
 
