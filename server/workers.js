@@ -15,6 +15,8 @@ export function inWorker(moduleUrl) {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_MS,
+    // Otherwise an idle thread is frozen, and cannot finish closing a connection.
+    atomics: 'disabled',
     // Under limits V8 collects sooner, which keeps the thread far smaller than they are.
     resourceLimits: {
       maxYoungGenerationSizeMb: 12,

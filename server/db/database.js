@@ -11,6 +11,15 @@ types.setTypeParser(builtins.TIMESTAMPTZ, text =>
   parseInstant(text).toISOString(),
 );
 
+const SESSION_SETTINGS = [
+  // Compiling a query costs more than any of ours takes to run.
+  'jit=off',
+  // The default assumes a spinning disk.
+  'random_page_cost=1.1',
+  // Sums by product or customer then stay in memory.
+  'work_mem=32MB',
+];
+
 const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
 
@@ -97,8 +106,7 @@ export function openDatabase(connection) {
     pipeline: true,
     stream: () => new BatchingSocket(),
     connectionTimeoutMillis: 10_000,
-    // Compiling a query costs more than any of ours takes to run.
-    options: '-c jit=off -c random_page_cost=1.1',
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
   });
   // The pool drops an idle connection that breaks, and opens another on demand.
   pool.on('error', ignore);
