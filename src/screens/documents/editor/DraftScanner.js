@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPES } from '@nameplate/common/documentTypes';
+import { DOCUMENT_TYPES, priceFieldOf } from '@nameplate/common/documentTypes';
 import { resolveCode } from '../../../api/codes';
 import { Scanner } from '../../../components/scanner/Scanner';
 import { useEditorStore } from '../../../store/editor';
@@ -6,6 +6,7 @@ import { following } from '../../../store/editor/draft';
 import { applyScan } from '../../../store/editor/scanning';
 import { useSession } from '../../../store/session';
 import { nounOf } from '../../../utils/documentNames';
+import { useFormat } from '../../../utils/useFormat';
 import { sizeOf } from '../standing';
 import { readDocument } from './loadDraft';
 
@@ -18,8 +19,10 @@ async function scanDocument({ draft, edit }, { id, number, type }) {
   return { tone: 'good', message: `Filled in from ${number}` };
 }
 
-export function DraftScanner({ toggle, draft }) {
+export function DraftScanner({ toggle, draft, total }) {
   const store = useEditorStore();
+  const format = useFormat();
+  const summary = [sizeOf(draft), priceFieldOf(draft) && format.money(total)];
 
   async function scan(code) {
     const found = await resolveCode(code);
@@ -39,7 +42,7 @@ export function DraftScanner({ toggle, draft }) {
     <Scanner
       toggle={toggle}
       title={`Scan into this ${nounOf(draft)}`}
-      summary={sizeOf(draft)}
+      summary={summary.filter(Boolean).join(' · ')}
       onCode={scan}
     />
   );

@@ -14,7 +14,7 @@ import { useFigures } from './useFigures';
 import { useKeeping } from './useKeeping';
 import { usePosting } from './usePosting';
 
-function DraftScreen({ draft, isNew, isScanning, onScan }) {
+function DraftScreen({ draft, isNew, scanning }) {
   const isOnline = useIsOnline();
   const figures = useFigures(draft);
   const keeping = useKeeping(draft, figures);
@@ -48,31 +48,31 @@ function DraftScreen({ draft, isNew, isScanning, onScan }) {
       <DraftForm
         draft={draft}
         figures={figures}
-        isScanning={isScanning}
-        onScan={onScan}
+        isScanning={scanning.isOpen}
+        onScan={scanning.open}
       />
+      <DraftScanner toggle={scanning} draft={draft} total={figures.total} />
       <PostingSteps draft={draft} figures={figures} posting={posting} />
       <DiscardDialog toggle={discarding} draft={draft} />
     </Screen>
   );
 }
 
+/** A scan is confirmed first. Pricing and keeping a long document come after. */
 export function Editor({ isNew }) {
-  const scanning = useToggle();
-  const { isOpen: isScanning, open: onScan } = scanning;
+  const { isOpen, open, close } = useToggle();
   const latest = useEditor(editor => editor.draft);
-  // A scan is confirmed first. Pricing and keeping a long document come after.
   const deferred = useDeferredValue(latest);
-  const draft = isScanning ? deferred : latest;
+  const draft = isOpen ? deferred : latest;
   // Not memo(), inside which React 19.2 leaves useEffectEvent stale.
-  const screen = useMemo(
-    () => <DraftScreen {...{ draft, isNew, isScanning, onScan }} />,
-    [draft, isNew, isScanning, onScan],
-  );
-  return (
-    <>
-      {screen}
-      <DraftScanner toggle={scanning} draft={latest} />
-    </>
+  return useMemo(
+    () => (
+      <DraftScreen
+        draft={draft}
+        isNew={isNew}
+        scanning={{ isOpen, open, close }}
+      />
+    ),
+    [draft, isNew, isOpen, open, close],
   );
 }
