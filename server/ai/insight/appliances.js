@@ -57,13 +57,13 @@ export const applianceInCategory = category =>
  */
 export function withKind(product) {
   const { name, category, isAccessory, ownYears } = product;
-  if (isAccessory) return { ...product, kind: null, noun: name, years: null };
+  if (isAccessory) return { kind: null, noun: name, years: null, ...product };
   const appliance = namedIn(name) ?? applianceInCategory(category);
   return {
-    ...product,
     kind: appliance?.noun ?? (category || name),
     noun: appliance?.noun ?? name,
     years: ownYears ?? appliance?.years ?? null,
+    ...product,
   };
 }
 

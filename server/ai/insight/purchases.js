@@ -1,4 +1,5 @@
-import { median, pairs } from 'd3-array';
+import { pairs } from 'd3-array';
+import { medianSorted } from 'simple-statistics';
 
 const isSameSort = (a, b) => a.category === b.category && a.brand === b.brand;
 
@@ -25,7 +26,7 @@ export const gapsOf = purchases =>
   pairs(purchases, (earlier, later) => later.day - earlier.day);
 
 /** The median days between purchases, or null for a single one. */
-export function gapOf(purchases) {
-  const gaps = gapsOf(purchases);
-  return gaps.length > 1 ? median(gaps) : (gaps[0] ?? null);
-}
+export const gapOf = purchases =>
+  purchases.length > 1
+    ? medianSorted(gapsOf(purchases).sort((a, b) => a - b))
+    : null;

@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
   name: {
     flex: 1,
     minHeight: size.touch,
-    marginVertical: -space.xs,
+    marginTop: -space.xs,
     justifyContent: 'center',
   },
 });

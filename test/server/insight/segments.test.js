@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { sql } from '../../../server/db/sql.js';
 import { assertFields } from '../../support/assertions.js';
 import { TODAY, daysAgo, openShopWithPast } from '../../support/insight.js';
+import { listenAs } from '../../support/live.js';
 import { startTestServer } from '../../support/server.js';
 
 const server = await startTestServer();
@@ -216,4 +217,25 @@ test('an established shop is predicted, tested, and kept current between refits'
     spent: '5400.00',
   });
   assert.deepEqual(await lastRefit(), refit);
+});
+
+test('a chain is answered from its last study while the next is made', async t => {
+  const chain = await openShopWithPast(server);
+  const iron = await chain.stock('Iron', '50');
+  await chain.sellOn(TODAY, await chain.addCustomer(), [iron]);
+  const count = async () =>
+    (await chain.get('/ai/customers/overview')).everyone.customers;
+  await count();
+  await server.db.run(sql`
+    insert into customer_profiles (study_id, party_id, events, standing, purchases, spent,
+      first_purchase_on, last_purchase_on, categories, brands, reasons)
+    select id, gen_random_uuid(), 0, 'new', 1, 50, made_on, made_on, '{}', '{}', '{}'
+    from customer_studies, generate_series(1, 5000) where company_id = ${chain.company.id}`);
+
+  server.clock.advance({ days: 1 });
+  const socket = await listenAs(server, chain);
+  t.after(socket.close);
+  assert.equal(await count(), 5001);
+  await socket.hear('insight');
+  assert.equal(await count(), 1);
 });

@@ -53,12 +53,16 @@ test('a worn washer is replaced by an available washer in the same price range',
   assert.equal(suggestion.customer.overdueDebt, '200.00');
 });
 
-test('nobody is offered a second fridge: bought here, bought at another store, or on order', async () => {
+test('nobody is offered a second fridge: bought here, at another store, in a bundle or on order', async () => {
   const { shop, kindsFor } = await openWithChen();
   const north = await shop.addStore();
   const seller = await shop.hire('sales');
   const fridge = await shop.stock('海尔冰箱', '3000', { qty: 1 });
+  const kitchen = await shop.stock('Kitchen set', '5000', {
+    components: [line(fridge)],
+  });
   const waysToBuy = [
+    customer => shop.sellOn(TODAY, customer, [kitchen]),
     customer => shop.sellOn(TODAY, customer, [fridge]),
     customer => shop.sellOn(TODAY, customer, [fridge], { place: north }),
     ({ id }) =>

@@ -30,17 +30,23 @@ const overdueDebt = ({ storeIds, today }) => sql`(
   where party_id = p.id and store_id = any(${storeIds})
     and (amount < 0 or opened_on < ${addDays(today, -CREDIT_DAYS)}))`;
 
-// Never shown: it only keeps us from offering what they bought at another store or have on order.
-const alreadyChosen = ({ storeIds, today }) =>
+const justBought = ({ today }, where) => sql`
+  select product_id from sales_entries
+  where party_id = p.id and ${where} and purchased_on > ${addMonths(today, -JUST_BOUGHT_MONTHS)}
+  group by product_id having sum(qty) > 0`;
+
+// Never shown. It only keeps us from offering what they have on order, or bought
+// at another store or inside a bundle.
+const alreadyChosen = context =>
   jsonList(sql`
     select name, category from products where not is_accessory and id = any(array(
-      select product_id from sales_entries
-      where party_id = p.id and store_id <> all(${storeIds})
-        and purchased_on > ${addMonths(today, -JUST_BOUGHT_MONTHS)}
-      group by product_id having sum(qty) > 0
-      union all
       select l.product_id from documents d join document_lines l on l.document_id = d.id
-      where d.party_id = p.id and d.is_open and d.type <> 'loan_out'))`);
+      where d.party_id = p.id and d.is_open and d.type <> 'loan_out'
+      union all
+      ${justBought(context, sql`store_id <> all(${context.storeIds})`)}
+      union all
+      select child_product_id from bundle_components
+      where parent_product_id in (${justBought(context, sql`true`)})))`);
 
 export async function readCustomers(context, histories) {
   const given = histories.map(({ id, lines }) => ({

@@ -24,7 +24,7 @@ async function describeReasons({ db }, members) {
     ({ reason, count }) =>
       `${CALL_REASONS[reason].toLowerCase()} (${groupThousands(count)})`,
   );
-  return `The commonest openings: ${counts.join(', ')}.`;
+  return `The commonest reasons to call: ${counts.join(', ')}.`;
 }
 
 /** The accessory in stock that fits most of what the members own. */

@@ -1,7 +1,7 @@
 import { isPositive } from '@nameplate/common/money';
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../components/Card';
-import { Fact, Facts } from '../../../components/Facts';
+import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { ReasonPill } from '../pills';
 import { useFigures } from '../useFigures';
@@ -21,13 +21,20 @@ export function CallCard({ suggestion, storeId, isBrief }) {
     >
       <Text variant="note">{summary}</Text>
       {offer && !isBrief && (
-        <Facts>
-          <Fact label="Offer" value={offer.name} />
-          <Fact
-            label="Expected value"
-            value={format.roughMoney(expectedValue)}
-          />
-        </Facts>
+        <Row gap="lg" align="flex-start">
+          <Column fill>
+            <Text variant="caption">Offer</Text>
+            <Text variant="strong">{offer.name}</Text>
+          </Column>
+          <Column>
+            <Text variant="caption" align="right">
+              Expected value
+            </Text>
+            <Text variant="strong" align="right">
+              {format.roughMoney(expectedValue)}
+            </Text>
+          </Column>
+        </Row>
       )}
       {isPositive(customer.overdueDebt) && (
         <Text variant="tag" tone="bad">
