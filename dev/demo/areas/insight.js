@@ -36,20 +36,10 @@ function bookRepair(store, customerId, serial, note) {
   return store.manager.post('/jobs', job);
 }
 
-/** The same ageing unit each time: the first by serial that is due for replacing. */
-async function repairAgain(day, store) {
-  const calls = await store.manager.list('/ai/calls', {
-    reason: 'replacement',
-  });
-  const [[serial, customerId]] = calls
-    .map(({ evidence, customer }) => [evidence.at(-1).id, customer.id])
-    .sort();
-  const { id } = await bookRepair(
-    store,
-    customerId,
-    serial,
-    'Cuts out after a few minutes',
-  );
+const FAULT = 'Cuts out after a few minutes';
+
+async function repair(day, store, customerId, serial) {
+  const { id } = await bookRepair(store, customerId, serial, FAULT);
   await store.manager.post(`/jobs/${id}/schedule`, {
     technicianId: store.seller.user.id,
     scheduledAt: instantAt(`${day.date}T10:00`, TIME_ZONE),
@@ -61,16 +51,23 @@ async function repairAgain(day, store) {
   });
 }
 
-async function leaveJobOpen(_, store) {
-  const [{ customer, evidence }] = await store.manager.list('/ai/calls', {
-    reason: 'together',
-  });
-  await bookRepair(
-    store,
-    customer.id,
-    evidence.at(-1).id,
-    'Makes a rattling noise',
-  );
+/** Does something about the unit behind the best call for a reason, if there is one. */
+const withUnit = (reason, act) => async (day, store) => {
+  const [call] = await store.manager.list('/ai/calls', { reason });
+  const unit = call?.evidence.find(({ type }) => type === 'serial');
+  if (unit) await act(day, store, call.customer.id, unit.id);
+};
+
+const repairOldUnit = withUnit('replacement', repair);
+
+const leaveJobOpen = withUnit('together', (_, ...unit) =>
+  bookRepair(...unit, 'Makes a rattling noise'),
+);
+
+async function repairItAgain(day, store) {
+  const jobs = await store.manager.list('/jobs', { status: 'done' });
+  const first = jobs.find(({ note }) => note === FAULT);
+  if (first) await repair(day, store, first.customerId, first.serial);
 }
 
 async function saveSegment({ hq }) {
@@ -80,17 +77,17 @@ async function saveSegment({ hq }) {
     minSpend: 10_000,
   });
   await hq.post('/ai/customer-insight', { segment: id });
-  const [{ customer }] = await hq.list('/ai/calls', { reason: 'replacement' });
+  const [{ customer }] = await hq.list('/ai/calls');
   await hq.post('/ai/customer-insight', { customerId: customer.id });
 }
 
 // [days ago, store, what happens]
 const EVENTS = [
-  [70, 0, repairAgain],
   [70, 0, makeCalls],
   [41, 1, makeCalls],
-  [18, 0, repairAgain],
+  [18, 0, repairOldUnit],
   [18, 0, makeCalls],
+  [0, 0, repairItAgain],
   [0, 0, leaveJobOpen],
   [0, 0, saveSegment],
 ];
