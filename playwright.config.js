@@ -10,7 +10,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
-  timeout: 90_000,
+  timeout: process.env.AUDIT ? 600_000 : 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {

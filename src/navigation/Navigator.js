@@ -7,11 +7,12 @@ import { WhileSignedIn } from './WhileSignedIn';
 import { screens } from './screens';
 
 const Stack = createNativeStackNavigator();
+const BROWSER_TITLE = { formatter: (_, route) => `Nameplate · ${route?.name}` };
 
 export function Navigator() {
   const isSignedIn = useSession(session => Boolean(session.token));
   return (
-    <NavigationContainer documentTitle={{ enabled: false }}>
+    <NavigationContainer documentTitle={BROWSER_TITLE}>
       {isSignedIn && <WhileSignedIn />}
       <PortalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>

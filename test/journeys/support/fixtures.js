@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { lastCodeIn } from '../../../dev/standIns/outbox.js';
+import { auditView, isAuditing } from './audit.js';
 
 /** For openShop and the other helpers in test/support. */
 export const server = {
@@ -12,8 +13,11 @@ export const server = {
   },
 };
 
-/** Drives the app as a person would: by what is on screen. A pattern matches part of a name. */
-export function phoneOn(page) {
+/**
+ * Drives the app as a person would: by what is on screen. A pattern matches part of
+ * a name. `look` is called whenever that person would take in the screen.
+ */
+export function phoneOn(page, look = () => {}) {
   const shown = locator => locator.filter({ visible: true });
   const control = (role, name) =>
     page.getByRole(role, { name, exact: true }).last();
@@ -22,12 +26,16 @@ export function phoneOn(page) {
   const phone = {
     page,
     control,
-    tap: (name, role = 'button') => control(role, name).click(),
+    async tap(name, role = 'button') {
+      await control(role, name).waitFor();
+      await look();
+      await control(role, name).click();
+    },
     fill: (label, value) =>
       shown(page.getByLabel(label, { exact: true }))
         .last()
         .fill(value),
-    see: content => expect(text(content).first()).toBeVisible(),
+    see: content => expect(text(content).first()).toBeVisible().then(look),
     seeNo: content => expect(text(content)).toHaveCount(0),
     open: () => page.goto(server.url),
 
@@ -48,7 +56,7 @@ const BROWSER_NOISE = /^(Failed to load resource|WebSocket connection to)/;
 
 export const test = base.extend({
   /** Opens one more phone. Any console error on any of them fails the journey. */
-  async newPhone({ browser }, use) {
+  async newPhone({ browser }, use, { file }) {
     const errors = [];
     const contexts = [];
     await use(async () => {
@@ -62,7 +70,8 @@ export const test = base.extend({
         if (message.type() === 'error' && !BROWSER_NOISE.test(message.text()))
           errors.push(message.text());
       });
-      return phoneOn(page);
+      const audit = async () => errors.push(...(await auditView(page, file)));
+      return isAuditing ? phoneOn(page, audit) : phoneOn(page);
     });
     await Promise.all(contexts.map(context => context.close()));
     expect(errors).toEqual([]);

@@ -1,5 +1,6 @@
 import { startBuiltPreview } from '../../../dev/builtPreview.js';
 import { dropDatabase } from '../../../dev/postgres.js';
+import { beginAudit, isAuditing } from './audit.js';
 
 export default async function setup() {
   // A development build, so that React's warnings fail a journey too.
@@ -7,5 +8,10 @@ export default async function setup() {
   const database = `nameplate_test_journeys_${process.pid}`;
   const site = await startBuiltPreview({ database });
   process.env.JOURNEY_URL = site.url;
-  return () => site.close().then(() => dropDatabase(database));
+  const endAudit = isAuditing ? beginAudit() : null;
+  return async () => {
+    await site.close();
+    await dropDatabase(database);
+    endAudit?.();
+  };
 }
