@@ -1,11 +1,12 @@
 import { BEST_SELLER_DAYS } from '@nameplate/common/analytics';
+import { addDays } from '@nameplate/common/dates';
 import { notFound } from '../../../http/refusals.js';
 import { saveReport } from '../../saved.js';
 import { forecast as forecastSchema } from '../responses.js';
 import { BEST_SELLERS, readFigures } from '../sales/figures.js';
-import { daysEarlier, lastDays } from '../sales/periods.js';
+import { daysEarlier } from '../sales/periods.js';
 import { nameOfStores } from '../sales/stores.js';
-import { readGoods, unitsByMonth } from './goods.js';
+import { historyOf, readGoods } from './goods.js';
 import { readHistory } from './history.js';
 import { YEAR } from './model/season.js';
 import { outlookOf } from './outlook.js';
@@ -14,7 +15,8 @@ import { describeBasis, summarise } from './wording.js';
 
 async function readBestSellers(context, { category, productId }) {
   if (productId) return [];
-  const period = lastDays(BEST_SELLER_DAYS, context.today);
+  const { today } = context;
+  const period = { from: addDays(today, 1 - BEST_SELLER_DAYS), to: today };
   const question = {
     period,
     before: daysEarlier(period, BEST_SELLER_DAYS),
@@ -35,7 +37,12 @@ function seriesOf({ category, productId }, [product], history) {
     return {
       name: product.name,
       measure: 'units',
-      sold: unitsByMonth(product, history.months),
+      sold: new Map(
+        historyOf(product, history.months).map(({ index, value }) => [
+          index,
+          value,
+        ]),
+      ),
       borrowed: history.ofCategory(product.category).factors,
     };
   }

@@ -41,8 +41,12 @@ export function readGoods(context, { category, productId }, months) {
   );
 }
 
-export const unitsByMonth = ({ sold }, months) =>
-  new Map(months.map(({ index }, place) => [index, sold[place]]));
+export const historyOf = ({ sold }, months) =>
+  months.map(({ index, share }, place) => ({
+    index,
+    share,
+    value: sold[place] ?? 0,
+  }));
 
 /** The goods that have been here for long enough to be called slow. An early sale proves it without asking. */
 export async function withoutNewcomers(context, goods, months) {

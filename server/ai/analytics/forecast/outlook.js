@@ -1,6 +1,6 @@
 import { formatDate } from '@nameplate/common/dates';
 import { toAmount } from '@nameplate/common/money';
-import { nothingOf } from '../sales/figures.js';
+import { nothingOf } from '../sales/measures.js';
 import { forecastYear } from './model/forecast.js';
 import { NO_SEASON, YEAR } from './model/season.js';
 import { firstDayOf, monthsIn, withValues } from './months.js';

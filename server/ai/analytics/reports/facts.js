@@ -1,29 +1,14 @@
 // Computes everything that a report says.
-import { formatDate } from '@nameplate/common/dates';
-import { indexBy, unique } from '@nameplate/common/lists';
-import { formatPeriod } from '@nameplate/common/periods';
-import { sort } from 'd3-array';
+import { unique } from '@nameplate/common/lists';
 import { readProfit } from '../../../accounts/profit.js';
-import {
-  RATIOS,
-  nothingOf,
-  readFigures,
-  sumsBehind,
-} from '../sales/figures.js';
+import { readFigures } from '../sales/figures.js';
+import { RATIOS, sumsBehind } from '../sales/measures.js';
 import { daysIn } from '../sales/periods.js';
-import { UNITS, cutInto } from './language/calendar.js';
+import { UNITS, unitToChart } from './language/calendar.js';
+import { readOverTime } from './overTime.js';
 
 const DRIVERS = 2;
-const MOST_BARS = 31;
-
-const PART_NAMES = {
-  day: ({ from }) => formatDate(from, 'ddd D MMM'),
-  week: formatPeriod,
-  month: ({ from }) => formatDate(from, 'MMM YYYY'),
-  quarter: ({ to }) => `Q${formatDate(to, 'M') / 3} ${formatDate(to, 'YYYY')}`,
-  year: ({ from }) => formatDate(from, 'YYYY'),
-};
-const AXIS_PATTERNS = { month: 'MMM ’YY', quarter: 'MMM ’YY', year: 'YYYY' };
+const LEAST_BARS = 3;
 
 /** The dimension whose groups best explain a change. */
 function driverOf({ by, named, measures }) {
@@ -36,43 +21,20 @@ function driverOf({ by, named, measures }) {
 }
 
 /** A brief runs through time, unless its period is too short to show anything that way. */
-function breakdownOf(request) {
-  const days = daysIn(request.period);
-  if (request.by) return request;
-  const unit = Object.keys(UNITS).find(
-    key => days <= MOST_BARS * UNITS[key].days,
-  );
+function listOf(request) {
+  const { by, order, limit, period, measures } = request;
+  // Most groups have no returns, and are not worth a row.
+  if (by)
+    return {
+      by,
+      limit,
+      order:
+        order ?? (measures[0] === 'returns' && !UNITS[by] ? 'most' : undefined),
+    };
   return {
-    by: days < 3 ? driverOf(request) : (unit ?? 'year'),
-    limit: request.limit,
+    by: daysIn(period) < LEAST_BARS ? driverOf(request) : unitToChart(period),
+    limit,
   };
-}
-
-/** A row for every part of the period, also those in which nothing was sold. */
-function rowsOverTime(parts, groups, { by, order, limit }, measures) {
-  const found = indexBy(groups, 'key');
-  const rows = parts.map((part, index) => ({
-    key: part.from,
-    name: part.isWhole ? PART_NAMES[by](part) : formatPeriod(part),
-    label: formatDate(part.from, AXIS_PATTERNS[by] ?? 'D MMM'),
-    isWhole: part.isWhole,
-    ...Object.fromEntries(
-      measures.map(measure => [
-        measure,
-        {
-          now: found.get(String(index))?.[measure].now ?? nothingOf(measure),
-          before: null,
-        },
-      ]),
-    ),
-  }));
-  if (!order) return rows;
-  const [lead] = measures;
-  const sign = order === 'most' ? -1 : 1;
-  const ranked = rows.filter(
-    row => row[lead].now !== null && (row.isWhole || order === 'most'),
-  );
-  return sort(ranked, row => sign * row[lead].now).slice(0, limit);
 }
 
 /** Fees and expenses belong to a store as a whole, so only a report on whole stores can allow for them. */
@@ -82,53 +44,40 @@ async function readNetProfit(context, { measures, named, period }) {
   return (await readProfit(context, period)).profit;
 }
 
+/** The `total`, the `rows` of a list, and the `risers` and `fallers` of `drivers`. */
+async function readLists(context, question, list, drivers) {
+  const movers = {
+    risers: { ...drivers, order: 'rise' },
+    fallers: { ...drivers, order: 'fall' },
+  };
+  if (!UNITS[list.by])
+    return readFigures(context, question, { ...movers, rows: list });
+  const [figures, rows] = await Promise.all([
+    readFigures(context, question, movers),
+    readOverTime(context, question, list),
+  ]);
+  return { ...figures, rows };
+}
+
 export async function readFacts(context, request) {
   const { period, before, named } = request;
   const [lead] = request.measures;
   // A ratio is explained by what it is a ratio of.
   const cause = RATIOS[lead]?.of[0] ?? lead;
   const measures = unique([...request.measures, cause, 'units']);
-  const { by, order, limit } = breakdownOf(request);
-  const parts = UNITS[by] && cutInto(period, by);
-  const drivers = { by: driverOf(request), measure: cause, limit: DRIVERS };
   const filters = Object.fromEntries(
     Object.entries(named).map(([dimension, all]) => [
       dimension,
       all.map(({ key }) => key),
     ]),
   );
-
+  const question = { period, before, measures, filters };
+  const list = listOf(request);
+  const drivers = { by: driverOf(request), measure: cause, limit: DRIVERS };
   const [figures, netProfit] = await Promise.all([
-    readFigures(
-      context,
-      {
-        period,
-        before,
-        measures,
-        filters,
-        starts: parts?.map(part => part.from),
-      },
-      {
-        rows: parts ? { by: 'part' } : { by, order, limit },
-        risers: { ...drivers, order: 'rise' },
-        fallers: { ...drivers, order: 'fall' },
-      },
-    ),
+    readLists(context, question, list, drivers),
     readNetProfit(context, request),
   ]);
-  const rows = parts
-    ? rowsOverTime(parts, figures.rows, { by, order, limit }, measures)
-    : figures.rows;
-  return {
-    ...figures,
-    rows,
-    period,
-    before,
-    measures,
-    cause,
-    by,
-    order,
-    netProfit,
-    isOverTime: Boolean(parts) && !order,
-  };
+  const isOverTime = list.by in UNITS && !list.order;
+  return { ...question, ...list, ...figures, cause, netProfit, isOverTime };
 }

@@ -1,53 +1,19 @@
 // The one query behind the dashboard, reports and best sellers.
-import { unique } from '@nameplate/common/lists';
-import { ZERO } from '@nameplate/common/money';
 import {
   column,
   join,
   jsonList,
   jsonRecord,
-  raw,
   sql,
   when,
 } from '../../../db/sql.js';
 import { DIMENSIONS } from './dimensions.js';
 import { entriesFor } from './entries.js';
-
-const COUNTS = ['units', 'orders'];
-export const RATIOS = {
-  averageSale: { of: ['sales', 'orders'], factor: 1, places: 2 },
-  margin: { of: ['grossProfit', 'sales'], factor: 100, places: 1 },
-};
-
-export const sumsBehind = measures =>
-  unique(measures.flatMap(measure => RATIOS[measure]?.of ?? measure));
-
-/** A measure's figure where nothing was sold. */
-export function nothingOf(measure) {
-  if (RATIOS[measure]) return null;
-  return COUNTS.includes(measure) ? '0' : ZERO;
-}
-
-/** A measure over a group of sums, for the time 'Now' or 'Before'. */
-function figure(measure, time) {
-  if (!RATIOS[measure])
-    return sql`coalesce(sum(${column(measure + time)}), ${nothingOf(measure)}::numeric)`;
-  const { of, factor, places } = RATIOS[measure];
-  const [part, whole] = of.map(sum => figure(sum, time));
-  return sql`round(${factor} * ${part} / nullif(greatest(${whole}, 0), 0), ${places})`;
-}
-
-const pairsOf = measures =>
-  join(
-    measures.map(
-      measure => sql`json_build_object(
-        'now', ${figure(measure, 'Now')}::text, 'before', ${figure(measure, 'Before')}::text) as "${raw(measure)}"`,
-    ),
-  );
+import { addedUp, figure, pairsOf, sumsBehind } from './measures.js';
 
 // Each gives what to sort by, and which groups belong in such a list.
 const ORDERS = {
-  all: (now, before) => [sql`-${now}`, sql`${now} <> 0 or ${before} <> 0`],
+  all: now => [sql`-${now}`, sql`true`],
   most: now => [sql`-${now}`, sql`${now} > 0`],
   least: now => [now, sql`true`],
   rise: (now, before) => [sql`${before} - ${now}`, sql`${now} > ${before}`],
@@ -56,7 +22,7 @@ const ORDERS = {
 
 export const BEST_SELLERS = { by: 'product', order: 'most', limit: 5 };
 
-function listOf(list, measures) {
+function listOf(list, measures, dimensions) {
   const { by, order = 'all', measure = measures[0], limit = null } = list;
   const { field, ofProduct, name } = DIMENSIONS[by];
   const key = ofProduct ?? column(field);
@@ -64,16 +30,19 @@ function listOf(list, measures) {
     figure(measure, 'Now'),
     figure(measure, 'Before'),
   );
-  const sums = sumsBehind(measures)
-    .flatMap(sum => [column(`${sum}Now`), column(`${sum}Before`)])
-    .map(sum => sql`sum(${sum}) as ${sum}`);
+  const isGrouped =
+    !ofProduct && dimensions.every(other => other.field === field);
+  const groups = isGrouped
+    ? sql`select ${key} as key, * from sums`
+    : sql`
+      select ${key} as key, ${addedUp(measures)}
+      from sums ${when(ofProduct, sql`join products p on p.id = product_id`)} group by 1`;
   return jsonList(sql`
     select g.key::text, ${name} as name, ${pairsOf(measures)}
     from (
-      select ${key} as key, ${rank} as rank, ${join(sums)}
-      from sums ${when(ofProduct, sql`join products p on p.id = product_id`)}
-      where ${key} is not null group by 1 having ${belongs} order by 2, 1 limit ${limit}) g
-    group by g.key, g.rank order by g.rank, name`);
+      select *, ${rank} as rank from (${groups}) every_group
+      where key is not null and (${belongs}) order by rank, key limit ${limit}) g
+    order by rank, name`);
 }
 
 function condition({ company }, [dimension, keys]) {
@@ -117,9 +86,10 @@ export function readFigures(context, question, lists = {}) {
   const { measures } = question;
   const dimensions = Object.values(lists).map(({ by }) => DIMENSIONS[by]);
   const answers = [
-    sql`${jsonRecord(sql`select ${pairsOf(measures)} from sums`)} as total`,
+    sql`${jsonRecord(sql`select ${pairsOf(measures)} from (select ${addedUp(measures)} from sums) whole`)} as total`,
     ...Object.entries(lists).map(
-      ([name, list]) => sql`${listOf(list, measures)} as ${column(name)}`,
+      ([name, list]) =>
+        sql`${listOf(list, measures, dimensions)} as ${column(name)}`,
     ),
   ];
   return context.db.row(

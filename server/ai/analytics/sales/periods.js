@@ -9,11 +9,6 @@ const isFirstOfMonth = date => date.endsWith('-01');
 
 export const daysIn = ({ from, to }) => daysBetween(from, to) + 1;
 
-export const lastDays = (count, today) => ({
-  from: addDays(today, 1 - count),
-  to: today,
-});
-
 export const daysEarlier = ({ from, to }, days) => ({
   from: addDays(from, -days),
   to: addDays(to, -days),

@@ -1,11 +1,13 @@
 // A history is a list of consecutive months `{ index, value, share }`. The index
 // counts months from any January, and the share is how much of the month was traded.
+import { linearRegression } from 'simple-statistics';
 import { smooth, smoothBest } from './level.js';
-import { NO_SEASON, YEAR, findSeason, slopeOf } from './season.js';
+import { NO_SEASON, YEAR, findSeason } from './season.js';
 
 export const MOST_MONTHS = 10 * YEAR;
 const FEW_MONTHS = 6;
 const SPARSE_FROM = 0.15;
+const OFF_SEASON = 0.25;
 const SLOW_SMOOTHING = 0.14;
 const EARLY_SMOOTHING = 0.3;
 // What seldom sells tends to stop selling: models are replaced.
@@ -45,8 +47,11 @@ function fading(months, factors) {
 function trending(months, factors) {
   const { level, smoothing } = smoothBest(months, factors);
   const whole = months.filter(isWhole);
-  const drift =
-    slopeOf(whole.map(({ index, value }) => value / factors[index % YEAR])) / 2;
+  // A month that is all but closed says nothing of the slope.
+  const adjusted = whole
+    .filter(({ index }) => factors[index % YEAR] > OFF_SEASON)
+    .map(({ index, value }) => [index, value / factors[index % YEAR]]);
+  const drift = linearRegression(adjusted).m / 2;
   // A smoothed level is where sales stood a little while ago.
   const levelAt = whole.at(-1).index + 1 - 1 / smoothing;
   return index =>

@@ -11,15 +11,17 @@ const LEAST_MONTHS = 0.25;
  * says little. `error` tells how well this smoothing foresaw each next month.
  */
 export function smooth(months, factors, smoothing) {
-  let [sales, weight, error] = [0, 0, 0];
+  let [sales, weight, seen, error] = [0, 0, 0, 0];
   for (const { index, value, share } of months) {
     const size = share * factors[index % YEAR];
     if (weight > 0) error += (value - (size * sales) / weight) ** 2;
-    const kept = (1 - smoothing) ** share;
+    const kept = (1 - smoothing) ** Math.min(size, 1);
     sales = kept * sales + value;
     weight = kept * weight + size;
+    seen += size;
   }
-  return { level: sales / Math.max(weight, LEAST_MONTHS), smoothing, error };
+  const level = (sales / weight) * Math.min(seen / LEAST_MONTHS, 1);
+  return { level, smoothing, error };
 }
 
 export const smoothBest = (months, factors) =>

@@ -1,5 +1,4 @@
 import { mean, range, sum, variance } from 'd3-array';
-import { linearRegression } from 'simple-statistics';
 
 export const YEAR = 12;
 export const NO_SEASON = Array(YEAR).fill(1);
@@ -9,12 +8,10 @@ const YEARLY_DECAY = 0.7;
 // No month is ever ruled out.
 const LEAST_FACTOR = 0.02;
 
-export const slopeOf = values =>
-  linearRegression(values.map((value, index) => [index, value])).m;
-
-/** The mean of the year around each month. Near either end, the nearest such mean, moved along the slope. */
+/** The mean of the year around each month. Near either end, the nearest such mean, moved on by the usual growth. */
 function trendOf(values) {
-  const slope = slopeOf(values);
+  const slope =
+    mean(values.slice(YEAR), (value, index) => value - values[index]) / YEAR;
   const yearFrom = start => mean(values.slice(start, start + YEAR));
   return values.map((_, index) => {
     const centre = Math.min(Math.max(index, 6), values.length - 7);

@@ -1,6 +1,6 @@
 // Days, weeks (from Monday), months, quarters and years as periods.
 import { addDays, calendar, toDate } from '@nameplate/common/dates';
-import { daysEarlier, monthsEarlier } from '../../sales/periods.js';
+import { daysEarlier, daysIn, monthsEarlier } from '../../sales/periods.js';
 
 export const UNITS = {
   day: { days: 1 },
@@ -9,6 +9,14 @@ export const UNITS = {
   quarter: { days: 90, months: 3 },
   year: { days: 365, months: 12 },
 };
+
+const MOST_BARS = 31;
+
+export const unitsIn = (period, unit) => daysIn(period) / UNITS[unit].days;
+
+/** The finest unit that gives few enough bars for a phone. */
+export const unitToChart = period =>
+  Object.keys(UNITS).find(unit => unitsIn(period, unit) <= MOST_BARS) ?? 'year';
 
 export function unitsEarlier(period, unit, count = 1) {
   const { days, months } = UNITS[unit];

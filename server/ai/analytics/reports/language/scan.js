@@ -27,6 +27,7 @@ export const wordsOf = text =>
   (
     fold(text)
       .replace(/['’](s|d|re|ve)\b/g, '')
+      .replace(/\b(\d{4})[/.](\d\d)[/.](\d\d)\b/g, '$1-$2-$3')
       .replace(/&/g, ' and ')
       .replace(DASH_IN_RANGE, ' to ')
       .match(WORD) ?? []
@@ -55,15 +56,16 @@ const namesAt = (words, names) =>
 export function scan(text, names) {
   const tokens = [];
   for (let words = wordsOf(text); words.length > 0;) {
+    const named = namesAt(words, names);
     const token = greatest(
-      [
-        ...phrasesAt(words),
-        ...namesAt(words, names),
-        { type: 'unknown', length: 1 },
-      ],
+      [...phrasesAt(words), ...named, { type: 'unknown', length: 1 }],
       ({ length }) => length,
     );
-    tokens.push({ ...token, text: words.slice(0, token.length).join(' ') });
+    tokens.push({
+      ...token,
+      text: words.slice(0, token.length).join(' '),
+      couldBeName: named.some(({ length }) => length === token.length),
+    });
     words = words.slice(token.length);
   }
   return tokens;

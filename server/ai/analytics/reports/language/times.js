@@ -1,5 +1,6 @@
 // Ways of naming a period. Each means `on(today)`, its dates. One that has a `unit`
-// is compared with the unit before. One that `recurs`, such as "May", is the latest to have begun.
+// is compared with one such unit earlier, or `count` of them.
+// One that `recurs`, such as "May", is the latest to have begun.
 import { addDays, calendar } from '@nameplate/common/dates';
 import { monthsFrom, unitAround, unitsEarlier } from './calendar.js';
 
@@ -29,7 +30,9 @@ const unitsAgo = (unit, count) => ({
   on: today => unitsEarlier(unitAround(today, unit), unit, Number(count)),
 });
 
-const rolling = (count, unit) => ({
+export const rolling = (count, unit) => ({
+  unit,
+  count: Number(count),
   on: today => ({
     from: unitsEarlier(oneDay(addDays(today, 1)), unit, Number(count)).from,
     to: today,

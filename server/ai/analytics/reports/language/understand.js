@@ -1,11 +1,18 @@
-import { daysIn, lastDays } from '../../sales/periods.js';
 import { isAboutGoods } from '../../sales/dimensions.js';
-import { sumsBehind } from '../../sales/figures.js';
-import { UNITS, unitAround, unitsEarlier } from './calendar.js';
+import { sumsBehind } from '../../sales/measures.js';
+import {
+  UNITS,
+  unitAround,
+  unitToChart,
+  unitsEarlier,
+  unitsIn,
+} from './calendar.js';
 import { misunderstood, onlyKey } from './misunderstood.js';
 import { has, ofType, scan } from './scan.js';
+import { rolling } from './times.js';
 import {
   breakdownIn,
+  checkRivals,
   impliedBreakdown,
   keysOf,
   measuresIn,
@@ -18,7 +25,6 @@ import { settleDates } from './when.js';
 const USUAL_DAYS = 30;
 const USUAL_PARTS = { day: 30, week: 12, month: 12, quarter: 8, year: 3 };
 const MOST_PARTS = 400;
-const MOST_TREND_PARTS = 31;
 
 function readTokens(prompt, names, user) {
   const tokens = scan(prompt, names);
@@ -36,14 +42,16 @@ function readTokens(prompt, names, user) {
   return settleNames(tokens, user);
 }
 
-function usualPeriod({ by, cadence }, today) {
-  if (cadence) return lastDays(UNITS[cadence].days, today);
-  if (!UNITS[by]) return lastDays(USUAL_DAYS, today);
-  const { from } = unitsEarlier(unitAround(today, by), by, USUAL_PARTS[by] - 1);
-  return { from, to: today };
+function usualPeriod({ by, cadence }) {
+  if (cadence) return rolling(UNITS[cadence].days, 'day');
+  if (!UNITS[by]) return rolling(USUAL_DAYS, 'day');
+  const count = USUAL_PARTS[by];
+  const on = today => ({
+    ...unitsEarlier(unitAround(today, by), by, count - 1),
+    to: today,
+  });
+  return { unit: by, count, on };
 }
-
-const partsIn = (period, unit) => daysIn(period) / UNITS[unit].days;
 
 /** "Weekly" names the period in "weekly brief", and the breakdown in "weekly sales in May". */
 function settleShape(tokens, named, today) {
@@ -57,19 +65,10 @@ function settleShape(tokens, named, today) {
     isPeriodic && !isTrend
       ? { by: asked, cadence }
       : { by: asked ?? cadence ?? (isTrend && 'month') };
-  const { period, before } = settleDates(
-    tokens,
-    usualPeriod(usual, today),
-    today,
-  );
+  const { period, before } = settleDates(tokens, usualPeriod(usual), today);
 
-  const fitting = Object.keys(UNITS).find(
-    unit => partsIn(period, unit) <= MOST_TREND_PARTS,
-  );
-  const overTime =
-    cadence && partsIn(period, cadence) > 1.1
-      ? cadence
-      : isTrend && (fitting ?? 'year');
+  const spansSeveral = cadence && Math.round(unitsIn(period, cadence)) > 1;
+  const overTime = spansSeveral ? cadence : isTrend && unitToChart(period);
   if (overTime && asked && !UNITS[asked])
     throw misunderstood('Ask for one breakdown at a time.');
   return { period, before, by: asked || overTime || null };
@@ -81,7 +80,7 @@ function checkAnswerable({ measures, named, by, period, order }) {
     throw misunderstood(
       'One sale can hold many products. For goods, ask for units instead.',
     );
-  if (UNITS[by] && partsIn(period, by) > MOST_PARTS)
+  if (UNITS[by] && unitsIn(period, by) > MOST_PARTS)
     throw misunderstood(`That is too many ${by}s to list. Shorten the period.`);
   if (UNITS[by] && ['rise', 'fall'].includes(order))
     throw misunderstood(`Ask for the best or the worst ${by}s instead.`);
@@ -93,13 +92,15 @@ function checkAnswerable({ measures, named, by, period, order }) {
  */
 export function understand(prompt, names, { user, storeIds, today }) {
   const tokens = readTokens(prompt, names, user);
-  const { store: stores, ...named } = namedIn(tokens);
+  const everyName = namedIn(tokens);
+  const { store: stores, ...named } = everyName;
   const request = {
     named,
     measures: measuresIn(tokens, user),
-    ...settleShape(tokens, namedIn(tokens), today),
+    ...settleShape(tokens, everyName, today),
     ...rankingIn(tokens),
   };
+  checkRivals(tokens, everyName, request.by);
   checkAnswerable(request);
   const isEverywhere = request.by === 'store' || has(tokens, 'everywhere');
   return {

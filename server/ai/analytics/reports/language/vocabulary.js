@@ -18,7 +18,7 @@ const COUNT = '(?:how many|number of|count of)';
 const MEASURES = {
   sales: 'revenue|turnover|takings|value|amount|money|by sales',
   units: `units?|quantit(?:y|ies)|qty|volumes?|pieces|items sold|${COUNT}(?: items| products|(?! (?:${UNCOUNTED})))`,
-  orders: `${COUNT} (?:sales|orders|transactions)|transactions|(?:sales?|order) count`,
+  orders: `${COUNT} (?:sales|orders|transactions)|orders|transactions|(?:sales?|order) count`,
   averageSale:
     '(?:average|avg|mean) (?:sale|order|ticket|basket|transaction|spend)(?: value| size)?|aov',
   returns: 'returns|refunds|returned|refunded',
@@ -49,7 +49,10 @@ const MARKERS = {
   to: 'to',
   until: 'through|thru|until|till|up to',
   since: 'since',
+  // Known words that together ask for something else.
+  unknown: `(?:per|each) (?:sale|order|unit|transaction)|(?:${MOST}|${LEAST})(?: \\d+)? sale|(?:biggest|largest|smallest) (?:orders?|transactions?)|(?:store|shop|branch) a`,
   who: 'who',
+  what: 'what(?= (?:(?:did|have|has|is) )?(?:we )?(?:sold|sells?|selling))',
   trend: 'trends?|trending|over time|history',
   brief:
     'brief|briefing|reports?|summary|summari[sz]e|overview|recap|review|update|digest',
@@ -62,10 +65,10 @@ const FILLERS = `a an the and or of for in on at by per each every with from bet
   i me my we us our you it they there all own please pls thanks hi hello can could would like want need let know
   show give get tell see write make made create generate prepare draft send run list display find
   how what which why is are was were be been do does did doing done has have had go going went much well
-  sales sale sell sells sold selling take took taken bring brought orders business trading
+  sales sale sell sells sold selling take took taken bring brought business trading
   net total totals overall whole entire full only just quick short simple
   figures numbers results data stats performance perform performed performing analysis analyse analyze
-  chart graph table breakdown break broken split grouped rank ranked ranking sorted
+  chart graph table breakdown break broken split mix grouped rank ranked ranking sorted
   changed change changes growth happened drove terms goods appliances`;
 
 const each = (type, patterns) =>
@@ -92,14 +95,18 @@ const ranks = Object.entries({ most: MOST, least: LEAST }).flatMap(
 export const PHRASES = [
   ...each('measure', MEASURES),
   ...each('dimension', NOUNS),
-  [`${UNIT}(?:s| by \\1)?`, key => ({ type: 'dimension', key })],
   [
-    'who(?: has| have)? (?:bought|buys|spent|spends)',
+    'who(?: has| have)? (?:bought|buys|spent|spends)|who(?= returned)',
     () => ({ type: 'dimension', key: 'customer' }),
   ],
   ...ranks,
   ...each('move', MOVES),
   ...each('cadence', CADENCES),
+  [
+    `(?:end of )?${UNIT}(?: end| in)?(?= (?:${MARKERS.brief}))`,
+    key => ({ type: 'cadence', key }),
+  ],
+  [`${UNIT}(?:s| by \\1)?`, key => ({ type: 'dimension', key })],
   ...Object.entries(MARKERS).map(([type, pattern]) => [
     pattern,
     () => ({ type }),

@@ -7,6 +7,16 @@ import { has, ofType } from './scan.js';
 
 const USUAL_ROWS = 10;
 const MOST_ROWS = 50;
+const BEFORE_A_MONTH = [
+  'in',
+  'during',
+  'since',
+  'from',
+  'between',
+  'to',
+  'until',
+];
+const BEFORE_A_BREAKDOWN = ['by', 'per', 'each', 'which'];
 const SHOP_CHANNEL = { dimension: 'channel', key: 'shop', name: 'Shop' };
 
 export const keysOf = (tokens, type) =>
@@ -34,10 +44,20 @@ export function settleNames(tokens, user) {
   );
   const named = (...meanings) => ({ type: 'name', meanings });
   return tokens.map((token, place) => {
-    const isListed = !['by', 'per', 'each', 'which'].includes(
-      tokens[place - 1]?.text,
-    );
-    if (token.text === 'shop' && amongChannels && isListed)
+    const previous = tokens[place - 1]?.text;
+    if (
+      token.type === 'period' &&
+      token.couldBeName &&
+      !BEFORE_A_MONTH.includes(previous)
+    )
+      throw misunderstood(
+        `“${token.text}” could be a time or a name. Put “in” before it, or write the name in full.`,
+      );
+    if (
+      token.text === 'shop' &&
+      amongChannels &&
+      !BEFORE_A_BREAKDOWN.includes(previous)
+    )
       return named(SHOP_CHANNEL);
     if (token.type === 'mine')
       return named({ dimension: 'salesperson', key: user.id, name: user.name });
@@ -86,8 +106,9 @@ export function breakdownIn(tokens) {
 /** What a request implies a breakdown by, where it names none. */
 export function impliedBreakdown(tokens, named) {
   if (has(tokens, 'who')) return 'salesperson';
+  if (has(tokens, 'everywhere') && has(tokens, 'compare')) return 'store';
   const several = Object.keys(named).find(key => named[key].length > 1);
-  return several ?? (has(tokens, 'rank') ? 'product' : undefined);
+  return several ?? (has(tokens, 'rank', 'what') ? 'product' : undefined);
 }
 
 export function rankingIn(tokens) {
@@ -103,4 +124,21 @@ export function rankingIn(tokens) {
   if (limit > MOST_ROWS)
     throw misunderstood(`A list holds at most ${MOST_ROWS}.`);
   return { order: move ?? rank, limit };
+}
+
+/** Names that are set against each other must be the rows of the report. */
+export function checkRivals(tokens, named, by) {
+  const said = tokens.filter(token => token.type !== 'filler');
+  const rivals = said
+    .filter((_, place) => said[place - 1]?.type === 'against')
+    .flatMap(({ type, meanings }) =>
+      type === 'everywhere' ? type : (meanings?.[0].dimension ?? []),
+    );
+  const several = Object.keys(named).filter(key => named[key].length > 1);
+  const isLost =
+    has(tokens, 'compare') && several.length > 0 && !several.includes(by);
+  if (isLost || rivals.some(dimension => dimension !== by))
+    throw misunderstood(
+      'Compare like with like, such as two stores, and with no other breakdown.',
+    );
 }

@@ -75,37 +75,40 @@ function fromTwo(tokens, [first, second], today) {
 function fromOne(tokens, named, today) {
   const said = tokens.filter(token => token.type !== 'filler');
   const opener = said[said.indexOf(named) - 1]?.type;
-  const { unit } = named;
+  const { unit, count } = named;
   if (opener === 'since') return { period: { ...named.on(today), to: today } };
   if (!TIME_TYPES.includes(opener) || opener === 'step')
-    return { period: named.on(today), unit };
+    return { period: named.on(today), unit, count };
   // "Against last month" leaves this month unsaid.
   if (named.steps && has(tokens, 'against', 'compare'))
     return { period: unitAround(today, unit), unit };
   throw misunderstood(UNCLEAR);
 }
 
-function namedIn(tokens, today) {
+function datesIn(tokens, usual, today) {
   const named = ofType(tokens, 'period');
   if (named.length === 1) return fromOne(tokens, named[0], today);
   if (named.length > 2 || has(tokens, 'since')) throw misunderstood(UNCLEAR);
-  return named.length === 2 ? fromTwo(tokens, named, today) : {};
+  return named.length === 2
+    ? fromTwo(tokens, named, today)
+    : { ...usual, period: usual.on(today) };
 }
 
 /** Answers `{ period, before }`. The `usual` period serves a request that names none. */
 export function settleDates(tokens, usual, today) {
-  const named = namedIn(tokens, today);
+  const named = datesIn(tokens, usual, today);
   const step = onlyKey(
     ofType(tokens, 'step').map(({ unit }) => unit),
     UNCLEAR,
   );
   if (step && named.before) throw misunderstood(UNCLEAR);
 
-  const period = upTo(today, named.period ?? usual);
-  const unit = step ?? named.unit;
+  const period = upTo(today, named.period);
+  const { unit, count } = step ? { unit: step } : named;
   const before = upTo(
     today,
-    named.before ?? (unit ? unitsEarlier(period, unit) : periodBefore(period)),
+    named.before ??
+      (unit ? unitsEarlier(period, unit, count) : periodBefore(period)),
   );
   if (before.to >= period.from)
     throw misunderstood('The periods to compare must not overlap.');
