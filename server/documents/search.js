@@ -6,9 +6,7 @@ const MANY = 3000;
 /** The ways in which a query can match: as a look-up in an index, and as a test of the document `d`. */
 function waysToMatch(q, types, companyId) {
   const named = sql`p.company_id = ${companyId} and ${matches(sql`p.search_text`, q)}`;
-  const withSerial = sql`
-    serial_units u join serial_events e on e.unit_id = u.id
-    where u.company_id = ${companyId} and ${holdsCode(sql`u.serial_key`, q)}`;
+  const hasSerial = holdsCode(sql`u.serial_key`, q);
   return [
     {
       lookUp: sql`select id from documents where company_id = ${companyId} and type = any(${types}) and ${holdsCode(sql`number`, q)}`,
@@ -19,8 +17,12 @@ function waysToMatch(q, types, companyId) {
       test: sql`(select ${named} from parties p where p.id = d.party_id)`,
     },
     {
-      lookUp: sql`select e.document_id as id from ${withSerial}`,
-      test: sql`(select true from ${withSerial} and e.document_id = d.id limit 1)`,
+      lookUp: sql`
+        select e.document_id as id from serial_units u join serial_events e on e.unit_id = u.id
+        where u.company_id = ${companyId} and ${hasSerial}`,
+      test: sql`(
+        select true from serial_events e where e.document_id = d.id
+          and (select ${hasSerial} from serial_units u where u.id = e.unit_id) limit 1)`,
     },
   ];
 }
