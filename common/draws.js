@@ -1,6 +1,21 @@
+// What the lines of a document take of the documents that it follows.
 import { groupBy } from './lists.js';
 import { ZERO, portion, subtract } from './money.js';
 import { codeKey } from './text.js';
+
+const whatIsLeft = sources =>
+  sources.flatMap(source =>
+    source.lines.map(line => ({
+      sourceDocumentId: source.id,
+      sourceSeq: line.seq,
+      productId: line.productId,
+      unitPrice: line.unitPrice,
+      serialKeys: new Set(line.leftSerials.map(codeKey)),
+      qty: line.leftQty,
+      net: line.leftNet,
+      cost: line.leftCost ?? ZERO,
+    })),
+  );
 
 function take(left, qty) {
   const net = portion(left.net, qty, left.qty);
@@ -14,56 +29,61 @@ function take(left, qty) {
   return { sourceDocumentId, sourceSeq, unitPrice, qty, net, cost };
 }
 
-const whatIsLeft = sources =>
-  sources.flatMap(source =>
-    source.lines.map(line => ({
-      sourceDocumentId: source.id,
-      sourceSeq: line.seq,
-      productId: line.productId,
-      unitPrice: line.unitPrice,
-      serials: line.leftSerials,
-      qty: line.leftQty,
-      net: line.leftNet,
-      cost: line.leftCost ?? ZERO,
-    })),
+function draw(need, left, most) {
+  const qty = Math.min(most, need.qty, left.qty);
+  if (qty <= 0) return;
+  need.draws.push(take(left, qty));
+  need.qty -= qty;
+}
+
+function drawBySerial(needs, remainder) {
+  const holders = new Map(
+    remainder.flatMap(left => [...left.serialKeys].map(key => [key, left])),
   );
+  for (const need of needs) {
+    const held = need.serials.map(codeKey).filter(key => holders.has(key));
+    for (const [left, keys] of groupBy(held, key => holders.get(key))) {
+      draw(need, left, keys.length);
+      for (const key of keys) left.serialKeys.delete(key);
+    }
+  }
+}
+
+const unnamedQty = left => left.qty - left.serialKeys.size;
+const anyQty = left => left.qty;
+const atSamePrice = qtyOf => (left, need) =>
+  left.unitPrice === need.unitPrice ? qtyOf(left) : 0;
+
+/** How much of a source line is on offer in each round. A named unit is replaced last. */
+const ROUNDS = [
+  atSamePrice(unnamedQty),
+  atSamePrice(anyQty),
+  unnamedQty,
+  anyQty,
+];
+
+/** Every line has its turn in each round, so that none takes what fits a later one better. */
+function drawProduct(needs, remainder) {
+  drawBySerial(needs, remainder);
+  for (const onOffer of ROUNDS) {
+    for (const need of needs.filter(({ qty }) => qty > 0)) {
+      for (const left of remainder) draw(need, left, onOffer(left, need));
+    }
+  }
+}
 
 /**
- * Matches each line to what is left of the documents that it follows: a serial
- * to the line that holds it, and the rest to lines of the same product. Answers
- * each line's `draws`, and its `excess` over what is left of that product.
+ * Answers each line's `draws` on the sources' lines of its product, and its
+ * `excess` over what is left of them. A product that no source lists has neither.
  */
 export function drawOnSources(lines, sources) {
-  const remainder = whatIsLeft(sources);
-  const byProduct = groupBy(remainder, left => left.productId);
-  const bySerial = new Map(
-    remainder.flatMap(left =>
-      left.serials.map(serial => [codeKey(serial), left]),
-    ),
-  );
-
-  return lines.map(line => {
-    const candidates = byProduct.get(line.productId);
-    if (!candidates) return { draws: [], excess: 0 };
-
-    const draws = [];
-    let wanted = line.qty;
-    const draw = (left, most) => {
-      const qty = Math.min(most, wanted, left.qty);
-      if (qty > 0) draws.push(take(left, qty));
-      wanted -= qty;
-    };
-
-    const named = groupBy(line.serials, serial =>
-      bySerial.get(codeKey(serial)),
-    );
-    for (const [left, serials] of named) {
-      if (left?.productId === line.productId) draw(left, serials.length);
-    }
-    const samePrice = candidates.filter(
-      left => left.unitPrice === line.unitPrice,
-    );
-    for (const left of [...samePrice, ...candidates]) draw(left, wanted);
-    return { draws, excess: wanted };
-  });
+  const remainders = groupBy(whatIsLeft(sources), left => left.productId);
+  const needs = lines.map(line => ({ ...line, draws: [] }));
+  for (const [productId, own] of groupBy(needs, need => need.productId)) {
+    if (remainders.has(productId)) drawProduct(own, remainders.get(productId));
+  }
+  return needs.map(({ productId, draws, qty }) => ({
+    draws,
+    excess: remainders.has(productId) ? qty : 0,
+  }));
 }

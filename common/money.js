@@ -30,14 +30,15 @@ export const max = (a, b) => toAmount(exceeds(a, b) ? a : b);
 export const portion = (amount, part, whole) =>
   isZero(whole) ? ZERO : toAmount(Big(amount).times(part).div(whole));
 
-/** Splits an amount by weight into parts that add up to it exactly. */
+/** Splits an amount by weight. The parts add up to it, and each is within a cent of exact. */
 export function share(amount, weights) {
-  let amountLeft = amount;
-  let weightLeft = sum(weights);
+  const whole = sum(weights);
+  let weightSoFar = ZERO;
+  let sharedSoFar = ZERO;
   return weights.map(weight => {
-    const part = portion(amountLeft, weight, weightLeft);
-    amountLeft = subtract(amountLeft, part);
-    weightLeft = subtract(weightLeft, weight);
-    return part;
+    const sharedBefore = sharedSoFar;
+    weightSoFar = add(weightSoFar, weight);
+    sharedSoFar = portion(amount, weightSoFar, whole);
+    return subtract(sharedSoFar, sharedBefore);
   });
 }

@@ -64,6 +64,12 @@ export const draftDocument = z.object({
   refund: amount
     .default(ZERO)
     .describe('Credit that a sale leaves over and that is handed back'),
+  isExchange: z
+    .boolean()
+    .default(false)
+    .describe(
+      "Keep a sale return's credit for a sale to follow, and not for older debts",
+    ),
   subsidyAmount: amount.default(ZERO),
   channel: z.enum(Object.keys(CHANNEL_LABELS)).default('shop'),
   dueDate: orNull(date),

@@ -1,17 +1,9 @@
 // What all money entered outside a document has in common.
 import { unique } from '@nameplate/common/lists';
-import { isPositive } from '@nameplate/common/money';
 import { MANAGERS } from '@nameplate/common/roles';
 import { writeBooks } from '../books/journals.js';
 import { sql } from '../db/sql.js';
 import { checkStoresActive } from '../documents/posting/checks.js';
-
-/** Money into an account, or out of it if negative. */
-export const cashMove = (accountId, amount) => ({
-  accountId,
-  kind: isPositive(amount) ? 'receipt' : 'payment',
-  amount,
-});
 
 export async function checkActive({ db }, storeIds) {
   const stores = await db.rows(

@@ -3,10 +3,10 @@ import { USUAL_CATEGORIES } from '@nameplate/common/accounts';
 import { unique } from '@nameplate/common/lists';
 import { negate } from '@nameplate/common/money';
 import { fold } from '@nameplate/common/text';
+import { cashMove } from '../books/journals.js';
 import { sql } from '../db/sql.js';
 import { found } from '../http/refusals.js';
 import { getAccount, listDestinations } from './accounts.js';
-import { cashMove } from './booking.js';
 import { postVoucher } from './vouchers.js';
 
 const MAX_CATEGORIES = 100;

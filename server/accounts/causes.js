@@ -30,13 +30,17 @@ const LABELS = {
   claim: () => 'Subsidy',
 };
 
+function explanationOf(cause, user) {
+  // The one kind of entry that has no record behind it.
+  if (!cause) return { label: 'Faulty goods scrapped', isElsewhere: false };
+  const label = LABELS[cause.type](cause.kind);
+  const isElsewhere = !cause.storeIds.some(id => user.storeIds.includes(id));
+  return { label, isElsewhere, cause: isElsewhere ? null : cause };
+}
+
 /** Labels entries by their `cause`. Of another store's record, that label is all that is told. */
 export const explained = ({ user }, entries) =>
-  entries.map(({ cause, ...entry }) => ({
-    ...entry,
-    label: LABELS[cause.type](cause.kind),
-    cause: cause.storeIds.some(id => user.storeIds.includes(id)) ? cause : null,
-  }));
+  entries.map(entry => ({ ...entry, ...explanationOf(entry.cause, user) }));
 
 /** What every list of a journal's entries, under the name e, shows. */
 export const ENTRY_FIELDS = sql`e.id, e.date, e.is_reversal, ${causeOf(sql`e.cause_id`)} as cause`;

@@ -1,4 +1,4 @@
-import { OLDEST_FIRST, freeCredits } from '../books/credits.js';
+import { OLDEST_FIRST, freeCredits, openDebts } from '../books/credits.js';
 import { sql } from '../db/sql.js';
 import { causeOf, explained } from './causes.js';
 
@@ -11,9 +11,8 @@ async function readItems(context, select) {
 
 /** A party's unpaid `debts` at a store and the `credits` free to use or refund, oldest first. */
 export async function readOpenItems(context, { partyId, storeId }) {
-  const unpaid = sql`select * from open_items where party_id = ${partyId} and store_id = ${storeId} and amount > 0`;
   const [debts, credits] = await Promise.all([
-    readItems(context, unpaid),
+    readItems(context, openDebts(partyId, storeId)),
     readItems(context, freeCredits(partyId, storeId)),
   ]);
   return { debts, credits };

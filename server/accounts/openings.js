@@ -1,7 +1,7 @@
 // What was there before the books began. It has no other side, and is not profit.
 import { negate } from '@nameplate/common/money';
+import { cashMove } from '../books/journals.js';
 import { getAccount } from './accounts.js';
-import { cashMove } from './booking.js';
 import { lockPartyFor } from './parties.js';
 import { postVoucher } from './vouchers.js';
 

@@ -2,9 +2,9 @@
 import { formatMoney } from '@nameplate/common/currencies';
 import { isZero, negate } from '@nameplate/common/money';
 import { allocate, isMoneyIn, planPayment } from '@nameplate/common/payments';
+import { cashMove } from '../books/journals.js';
 import { conflict } from '../http/refusals.js';
 import { accountOfStore } from './accounts.js';
-import { cashMove } from './booking.js';
 import { readOpenItems } from './openItems.js';
 import { lockPartyFor } from './parties.js';
 import { postVoucher } from './vouchers.js';

@@ -28,7 +28,8 @@ const explained = z.object({
       name: maybeString.describe('Its customer, supplier or category'),
     })
     .nullable()
-    .describe("Null where it is another store's record"),
+    .describe("Null for scrapped goods, and for another store's record"),
+  isElsewhere: boolean.describe('Another store wrote it'),
 });
 
 export const entry = explained.extend({

@@ -8,17 +8,23 @@ import { Refusal } from '../http/refusals.js';
 const FAILURES_PER_LOGIN = { most: 10, minutes: 15 };
 const FAILURES_PER_ADDRESS = { most: 100, minutes: 15 };
 
-/** Counts one use of `key`, and refuses beyond `most` within `minutes`. */
+/** Counts one use of `key`, or refuses it uncounted after `most` within `minutes`. */
 export async function throttle({ db, vault, now }, key, { most, minutes }) {
-  const { hits, expiresAt } = await db.row(sql`
+  const digest = vault.digest(key);
+  const isAllowed = await db.row(sql`
     insert into rate_limits as counted (key, hits, expires_at)
-    values (${vault.digest(key)}, 1, ${addMinutes(now, minutes)})
+    values (${digest}, 1, ${addMinutes(now, minutes)})
     on conflict (key) do update set
       hits = case when counted.expires_at > ${now} then counted.hits + 1 else 1 end,
       expires_at = case when counted.expires_at > ${now}
         then counted.expires_at else excluded.expires_at end
-    returning hits, expires_at`);
-  if (hits <= most) return;
+    where counted.hits < ${most} or counted.expires_at <= ${now}
+    returning hits`);
+  if (isAllowed) return;
+
+  const { expiresAt } = await db.row(
+    sql`select expires_at from rate_limits where key = ${digest}`,
+  );
   const wait = countOf(
     Math.ceil((Date.parse(expiresAt) - Date.parse(now)) / 60_000),
     'minute',

@@ -11,6 +11,11 @@ export const lockParties = (db, partyIds) =>
 export const OLDEST_FIRST = sql`
   order by e.opened_on, (select min(id) from party_entries where against_id = e.against_id group by against_id)`;
 
+/** What a party still owes a store, or is owed as a supplier, oldest first. */
+export const openDebts = (partyId, storeId) => sql`
+  select e.against_id, e.store_id, e.opened_on, e.amount from open_items e
+  where e.party_id = ${partyId} and e.store_id = ${storeId} and e.amount > 0 ${OLDEST_FIRST}`;
+
 /** Unspent credit by the document `d` that holds it, oldest first. */
 export const creditsWhere = (partyId, condition) => sql`
   select e.against_id, e.store_id, e.opened_on, -e.amount as amount

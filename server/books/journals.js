@@ -1,6 +1,6 @@
 // The only code that writes the money journals and their running totals.
 import { groupBy } from '@nameplate/common/lists';
-import { isZero, negate, sumOf } from '@nameplate/common/money';
+import { isPositive, isZero, negate, sumOf } from '@nameplate/common/money';
 import { columns, insertAll, raw, sql } from '../db/sql.js';
 
 const JOURNALS = {
@@ -60,6 +60,13 @@ const eachJournal = entriesOf =>
 
 /** "Books" are a list of entries for each journal. */
 export const emptyBooks = () => eachJournal(() => []);
+
+/** Money into an account, or out of it if negative. */
+export const cashMove = (accountId, amount) => ({
+  accountId,
+  kind: isPositive(amount) ? 'receipt' : 'payment',
+  amount,
+});
 
 const isWorthWriting = entry =>
   entry.amount === undefined || !isZero(entry.amount);

@@ -1,12 +1,11 @@
 import { assignments, sql } from '../db/sql.js';
 import { conflict } from '../http/refusals.js';
 
+// Nothing reaches the books without a numbered document, voucher or job.
 const hasBooks = (db, companyId) =>
   db.row(sql`
-    (select from documents where company_id = ${companyId} and status <> 'draft' limit 1)
-    union all
-    (select from accounts a join ledger_entries e on e.account_id = a.id
-     where a.company_id = ${companyId} limit 1)`);
+    select from document_counters c join stores s on s.id = c.store_id
+    where s.company_id = ${companyId} limit 1`);
 
 export async function changeCompany({ db, company, announce }, change) {
   const changed = { ...company, ...change };

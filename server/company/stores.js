@@ -46,14 +46,12 @@ export async function createStore(context, form) {
   return store;
 }
 
-export async function changeStore({ db, company, announce }, storeId, change) {
+export async function changeStore({ db, announce }, storeId, change) {
   const store = await db.row(
     sql`select code from stores where id = ${storeId} for update`,
   );
   const code = change.code || store.code;
-  const numbered = sql`
-    select from documents
-    where company_id = ${company.id} and store_id = ${storeId} and number is not null limit 1`;
+  const numbered = sql`select from document_counters where store_id = ${storeId} limit 1`;
   if (code !== store.code && (await db.row(numbered))) {
     throw conflict(
       'code_fixed',

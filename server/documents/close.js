@@ -6,7 +6,7 @@ import { lockLevels, readReservations } from '../stock/levels.js';
 import { lockPosted } from './posted.js';
 import { Effects } from './posting/Effects.js';
 import { getDocument } from './read.js';
-import { freeUnitsBeyond, release } from './types/reservations.js';
+import { freeUnits, release, unitsReservedBy } from './types/reservations.js';
 import { announceDocument, writeEffects } from './write.js';
 
 /** Gives up what is left of an order. Its reservation is freed, and its deposit stays as credit. */
@@ -33,7 +33,7 @@ export async function closeOrder(context, id) {
     other => other.reservationId === id,
   )) {
     release(effects, reservation, reservation.qty);
-    freeUnitsBeyond(effects, reservation, 0);
+    freeUnits(effects, unitsReservedBy(effects, reservation));
   }
   effects.uses = document.lines
     .filter(line => line.leftQty > 0)

@@ -7,7 +7,7 @@ import { indexBy } from '@nameplate/common/lists';
 import { priceDraft } from '@nameplate/common/pricing';
 import { sql } from '../db/sql.js';
 import { conflict, forbidden, found, notFound } from '../http/refusals.js';
-import { checkAmounts } from './posting/checks.js';
+import { checkAmounts, checkFieldsApply } from './posting/checks.js';
 import { withReferences } from './posting/references.js';
 import { isWithinReach, lockSources } from './posting/sources.js';
 import { getDocument } from './read.js';
@@ -87,6 +87,7 @@ export async function prepareDraft(context, id, given, stored) {
     draftHash: hashOf(context, given),
     replacesDraft: Boolean(stored),
   };
+  checkFieldsApply(document);
   checkAmounts(document);
   return { document, sources };
 }

@@ -6,6 +6,7 @@ import { isoInstant, jsonList, jsonRecord, nameFrom, sql } from '../db/sql.js';
 import { notFound } from '../http/refusals.js';
 import { PRODUCT_ON_LINE } from '../products/queries.js';
 import { liveClaimOf } from '../subsidy/claims.js';
+import { withFlagsFor } from './remarks.js';
 import { SUMMARY_FIELDS } from './summary.js';
 
 const LINES = jsonList(sql`
@@ -22,7 +23,14 @@ const LINES = jsonList(sql`
     where source_document_id = l.document_id and source_seq = l.seq) used
   where l.document_id = d.id order by l.seq`);
 
-const USERS = sql`select document_id from line_uses where source_document_id = d.id`;
+const TAKERS = sql`select document_id from line_uses where source_document_id = d.id`;
+
+// Goes by the document's own units, as one return may list those of thousands of sales.
+const TAKEN_SERIALS = sql`array(
+  select (select serial from serial_units where id = own.unit_id) from serial_events own
+  where exists (${TAKERS}) and own.document_id = d.id
+    and array(select document_id from serial_events where unit_id = own.unit_id)
+      && array(select id from documents where id = any(array(${TAKERS})) and status = 'posted'))`;
 
 const linksTo = ids =>
   jsonList(sql`
@@ -36,13 +44,10 @@ const DETAIL_FIELDS = sql`
   ${nameFrom('users', 'd.created_by')} as created_by_name,
   ${nameFrom('users', 'd.voided_by')} as voided_by_name,
   ${linksTo(sql`select d.source_document_id union select source_document_id from line_uses where document_id = d.id`)} as sources,
-  ${linksTo(sql`select id from documents where source_document_id = d.id union ${USERS}`)} as followers,
+  ${linksTo(sql`select id from documents where source_document_id = d.id union ${TAKERS}`)} as followers,
   (select abs(coalesce(sum(amount), 0.00)) from party_entries
    where against_id = d.id and document_id = d.id and kind = 'offset' and not is_reversal) as credit_used,
-  array(
-    select jsonb_array_elements_text(l.serials)
-    from documents o join document_lines l on l.document_id = o.id
-    where o.id = any(array(${USERS})) and o.status = 'posted') as taken_serials`;
+  ${TAKEN_SERIALS} as taken_serials`;
 
 /** The credit that a sale following `source` uses: its order's deposits, or a return's credit. */
 export const creditsBehind = source =>
@@ -69,26 +74,31 @@ function withRemainder({ takenSerials, ...document }) {
   };
 }
 
-/** A whole document with what is left of it, whoever may see it. */
-export async function readDocument({ db, company }, id) {
-  const document = await db.row(sql`
-    select ${DETAIL_FIELDS} from documents d where d.id = ${id} and d.company_id = ${company.id}`);
-  return document && withRemainder(document);
+/** Whole documents with what is left of them, whoever may see them. */
+export async function readSources({ db, company }, ids) {
+  const documents = await db.rows(sql`
+    select ${DETAIL_FIELDS}, (select store_id from parties where id = d.party_id) as party_store_id
+    from documents d where d.id = any(${ids})`);
+  return documents
+    .filter(({ companyId }) => companyId === company.id)
+    .map(withRemainder);
 }
 
 /** A document as this user may see it. */
-export async function getDocument(context, id) {
-  const document = await readDocument(context, id);
-  const canOpen = other => canOpenDocument(context.user, other);
-  if (!document || !canOpen(document)) throw notFound('document');
+export async function getDocument({ db, user }, id) {
+  const stored = await db.row(
+    sql`select ${DETAIL_FIELDS} from documents d where d.id = ${id}`,
+  );
+  const canOpen = other => canOpenDocument(user, other);
+  if (!stored || !canOpen(stored)) throw notFound('document');
 
+  const document = withRemainder(stored);
   const holdsCredit = document.isOpen || document.type === 'sale_return';
-  const credits = holdsCredit
-    ? await context.db.rows(creditsBehind(document))
-    : [];
+  const credits = holdsCredit ? await db.rows(creditsBehind(document)) : [];
   return {
     ...document,
     deposit: sumOf(credits, 'amount'),
+    lines: document.lines.map(line => withFlagsFor(user, line)),
     sources: document.sources.filter(canOpen),
     followers: document.followers.filter(canOpen),
   };

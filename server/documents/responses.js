@@ -93,6 +93,7 @@ export const document = documentSummary.extend({
   refund: money,
   subsidyAmount: money,
   useCredit: boolean,
+  isExchange: boolean,
   creditUsed: money,
   deposit: money.describe(
     'The credit that a sale following this document would use',

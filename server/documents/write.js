@@ -26,6 +26,7 @@ const HEADER = [
   'refund',
   'subsidyAmount',
   'useCredit',
+  'isExchange',
   'isOpening',
   'channel',
   'dueDate',

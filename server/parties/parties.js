@@ -1,7 +1,8 @@
+import { seesCost } from '@nameplate/common/roles';
 import { PARTY_DEFAULTS } from '@nameplate/common/schemas/parties';
 import { partySearchText } from '@nameplate/common/search';
 import { assignments, sql, valuesOf } from '../db/sql.js';
-import { conflict, found, invalid } from '../http/refusals.js';
+import { conflict, forbidden, found, invalid } from '../http/refusals.js';
 import { PARTY_FIELDS, getParty, partyVisibleTo } from './queries.js';
 
 function homeStoreOf(party, user) {
@@ -20,6 +21,8 @@ const asStored = (party, user) => ({
 /** Sending the same id again changes nothing, so a phone can safely retry. */
 export async function createParty(context, form) {
   const { db, user, company, now } = context;
+  if (form.type === 'supplier' && !seesCost(user))
+    throw forbidden('Ask a manager to add a supplier.');
   const party = asStored(
     { ...PARTY_DEFAULTS, ...form, companyId: company.id, createdAt: now },
     user,
@@ -34,17 +37,21 @@ export async function createParty(context, form) {
   return getParty(context, added?.id ?? form.id);
 }
 
+const findTradeElsewhere = (db, { id, storeId }) =>
+  db.row(sql`
+    select from (
+      select store_id from party_balances where party_id = ${id}
+      union all select store_id from documents where party_id = ${id} and status = 'posted'
+      union all select store_id from service_jobs where customer_id = ${id}) trade
+    where store_id <> ${storeId} limit 1`);
+
 export async function changeParty(context, id, change) {
   const { db, user } = context;
   const before = await db.row(sql`
     select ${PARTY_FIELDS} from parties p where p.id = ${id} and ${partyVisibleTo(user)} for no key update`);
   const party = asStored({ ...found(before, 'contact'), ...change }, user);
-  if (
-    party.storeId &&
-    (await db.row(
-      sql`select from party_balances where party_id = ${id} and store_id <> ${party.storeId}`,
-    ))
-  ) {
+  const isNarrowed = party.storeId && party.storeId !== before.storeId;
+  if (isNarrowed && (await findTradeElsewhere(db, party))) {
     throw conflict(
       'trades_elsewhere',
       `${party.name} also trades with another store, so must stay shared.`,

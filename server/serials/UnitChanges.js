@@ -38,7 +38,10 @@ export const isHeld = (unit, warehouseId) =>
 export const isWithSupplier = unit =>
   unit.status === 'returned' && !unit.warehouseId;
 
-/** The state of a unit that is ours and for sale. */
+export const wasTakenApart = unit =>
+  unit.status === 'scrapped' && unit.lastDocument?.type === 'disassembly';
+
+/** The state of a unit that is ours and for sale by itself. */
 export const onShelf = warehouse => ({
   status: 'in_stock',
   storeId: warehouse.storeId,
@@ -47,6 +50,7 @@ export const onShelf = warehouse => ({
   saleId: null,
   soldAt: null,
   reservationId: null,
+  parentId: null,
   isVoid: false,
 });
 

@@ -23,7 +23,8 @@ export async function lockUnits(context, condition) {
   const units = await context.db.rows(sql`
     select u.id, u.serial, u.serial_key, ${stateOf(sql`u`)},
       p.name as product_name, p.cost as product_cost,
-      (select json_build_object('id', d.id, 'number', d.number, 'type', d.type, 'storeId', d.store_id)
+      (select json_build_object(
+         'id', d.id, 'number', d.number, 'type', d.type, 'storeId', d.store_id, 'toStoreId', d.to_store_id)
        from documents d where d.id = u.last_document_id) as last_document,
       (select true from serial_units part where part.parent_id = u.id limit 1) as has_parts
     from serial_units u join products p on p.id = u.product_id

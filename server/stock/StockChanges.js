@@ -1,7 +1,7 @@
 import { ZERO, add, negate, portion } from '@nameplate/common/money';
 
-export const COUNTS = ['qty', 'reserved', 'held', 'loaned'];
-export const VALUES = ['value', 'loanedValue'];
+const COUNTS = ['qty', 'reserved', 'held', 'loaned'];
+const VALUES = ['value', 'loanedValue'];
 
 const NOTHING = {
   qty: 0,

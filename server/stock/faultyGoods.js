@@ -1,6 +1,6 @@
-import { negate } from '@nameplate/common/money';
-import { codeKey } from '@nameplate/common/text';
+import { ZERO, negate } from '@nameplate/common/money';
 import { v7 as uuid } from 'uuid';
+import { checkActive } from '../accounts/booking.js';
 import { writeBooks } from '../books/journals.js';
 import { getWarehouse } from '../company/warehouses.js';
 import { conflict, invalid } from '../http/refusals.js';
@@ -15,36 +15,13 @@ const UNIT_OUTCOMES = {
   scrap: ['scrapped', { status: 'scrapped', warehouseId: null }],
 };
 
-/** Ends the hold on faulty goods: they go back on sale, or are written off. */
-export async function settleFaultyGoods(
-  context,
-  { action, qty, serials, ...place },
-) {
-  const { storeId } = await getWarehouse(context, place.warehouseId);
-  const product = await getProduct(context, place.productId);
-  if (
-    new Set(serials.map(codeKey)).size !== (product.serialTracked ? qty : 0)
-  ) {
-    throw invalid('serials', 'List one serial for each tracked unit.');
-  }
-
-  const stock = new StockChanges(
-    await lockLevels(context, [product.id], [place.warehouseId]),
-  );
-  const units = new UnitChanges(
-    await lockUnits(context, withSerials(serials)),
-    { storeId, movedAt: context.now },
-  );
-  const { held } = stock.level(place);
-  if (qty > held)
-    throw conflict('not_held', `${product.name}: only ${held} held as faulty.`);
-
+function settleUnits(units, { action, serials, productId, warehouseId }) {
   for (const serial of serials) {
     const unit = units.find(serial);
     if (
-      unit?.productId !== product.id ||
+      unit?.productId !== productId ||
       unit.parentId ||
-      !isHeld(unit, place.warehouseId)
+      !isHeld(unit, warehouseId)
     ) {
       throw conflict(
         'not_held',
@@ -53,25 +30,47 @@ export async function settleFaultyGoods(
     }
     units.change(unit, ...UNIT_OUTCOMES[action]);
   }
+}
 
-  const profit = [];
-  if (action === 'scrap') {
-    const cost = stock.takeOut(place, qty, { held: -qty });
-    profit.push({
-      storeId,
-      kind: 'stock_difference',
-      category: `Scrapped ${product.name}`,
-      amount: negate(cost),
-    });
-  } else {
-    stock.move(place, { held: -qty });
-  }
+/** Answers the value that is lost. */
+function settleStock(stock, product, { action, qty, ...place }) {
+  const { held } = stock.level(place);
+  if (qty > held)
+    throw conflict('not_held', `${product.name}: only ${held} held as faulty.`);
+  if (action === 'scrap') return stock.takeOut(place, qty, { held: -qty });
+  stock.move(place, { held: -qty });
+  return ZERO;
+}
+
+/** Ends the hold on faulty goods: they go back on sale, or are written off. */
+export async function settleFaultyGoods(context, decision) {
+  const { action, productId, warehouseId, qty, serials } = decision;
+  const { storeId } = await getWarehouse(context, warehouseId);
+  await checkActive(context, [storeId]);
+  const product = await getProduct(context, productId);
+  if (serials.length !== (product.serialTracked ? qty : 0))
+    throw invalid('serials', 'List one serial for each tracked unit.');
+
+  const stock = new StockChanges(
+    await lockLevels(context, [productId], [warehouseId]),
+  );
+  const units = new UnitChanges(
+    await lockUnits(context, withSerials(serials)),
+    { storeId, movedAt: context.now },
+  );
+  const loss = {
+    storeId,
+    kind: 'stock_difference',
+    category: `Scrapped ${product.name}`,
+    amount: negate(settleStock(stock, product, decision)),
+  };
+  settleUnits(units, decision);
 
   const origin = { causeId: uuid(), kind: action };
   await Promise.all([
     writeStock(context, stock, origin),
     writeUnits(context, units),
-    writeBooks(context, { profit }, origin),
+    writeBooks(context, { profit: [loss] }, origin),
   ]);
   context.announce({ topic: 'stock', storeIds: [storeId] });
 }

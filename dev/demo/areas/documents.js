@@ -1,5 +1,6 @@
 // The rarer documents, so that every tab has something in it.
 import { addDays } from '@nameplate/common/dates';
+import { allocate } from '@nameplate/common/payments';
 import { fromShelf, newSerials, post } from '../stockroom.js';
 import { pickHousehold, pickProduct, sellAppliance } from '../trade.js';
 
@@ -57,8 +58,11 @@ async function takeReturn(day, _, { faulty, goesToSupplier }) {
     serials,
     faulty,
   }));
+  const { debts } = await day.hq.get(`/parties/${sale.partyId}/open-items`, {
+    storeId: store.id,
+  });
   await follow(day, store, sale, 'sale_return', lines, {
-    paid: sale.paid,
+    paid: allocate(sale.total, debts).left,
     accountId: sale.accountId,
   });
   if (goesToSupplier)

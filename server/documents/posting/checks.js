@@ -23,7 +23,9 @@ export function checkAmounts(document) {
     throw invalid('discount', 'The discount is more than the total.');
   if (exceeds(document.subtotal, MAX_AMOUNT))
     throw invalid('lines', `The lines may total at most ${MAX_AMOUNT}.`);
+}
 
+export function checkFieldsApply(document) {
   const { type } = document;
   const { label, paidLabel } = DOCUMENT_TYPES[type];
   const applies = {
@@ -42,6 +44,11 @@ export function checkAmounts(document) {
     );
   if (document.isOpening && type !== 'stocktake')
     throw invalid('isOpening', 'Only a stocktake can be opening stock.');
+  if (document.isExchange && (type !== 'sale_return' || !isZero(document.paid)))
+    throw invalid(
+      'isExchange',
+      'An exchange starts with a sale return that refunds nothing.',
+    );
 }
 
 export function checkStoresActive(places) {

@@ -10,6 +10,7 @@ import {
   prepareDraft,
 } from '../drafts.js';
 import { getDocument } from '../read.js';
+import { withFlagsFor } from '../remarks.js';
 import { effectsOf } from '../types/index.js';
 import { checkPaid } from '../types/money.js';
 import { announceDocument, writeDocument, writeEffects } from '../write.js';
@@ -49,7 +50,7 @@ async function plan(context, id, draft, stored) {
   return { document: asPosted(document, state, effects), sources, effects };
 }
 
-/** What posting would come to, with every refusal but those about `paid`. It posts nothing. */
+/** What posting would come to, with every refusal but those about `paid` and the subsidy. It posts nothing. */
 export async function previewDocument(context, id, draft) {
   const { document, effects } = await plan(
     context,
@@ -57,7 +58,8 @@ export async function previewDocument(context, id, draft) {
     draft,
     await claimDocument(context, id),
   );
-  return { ...document, payable: effects.payable };
+  const lines = document.lines.map(line => withFlagsFor(context.user, line));
+  return { ...document, lines, payable: effects.payable };
 }
 
 /** Posts the given draft, or else the stored one. A retry answers what was posted. */

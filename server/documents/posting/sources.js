@@ -1,10 +1,11 @@
 import { DOCUMENT_TYPES } from '@nameplate/common/documentTypes';
-import { unique } from '@nameplate/common/lists';
+import { indexBy, unique } from '@nameplate/common/lists';
+import { codeKey } from '@nameplate/common/text';
 import { lockParties } from '../../books/credits.js';
 import { sql } from '../../db/sql.js';
 import { conflict, found, invalid } from '../../http/refusals.js';
 import { withSerials } from '../../serials/units.js';
-import { readDocument } from '../read.js';
+import { readSources } from '../read.js';
 
 // A unit that comes back knows the document that it left with.
 const LEFT_WITH = {
@@ -41,43 +42,48 @@ export async function lockSources(context, draft) {
   const ids = await sourceIdsOf(context, draft);
   if (ids.length === 0) return [];
   await lockDocuments(context, ids);
-  const sources = await Promise.all(ids.map(id => readDocument(context, id)));
+  const byId = indexBy(await readSources(context, ids), 'id');
+  const sources = ids.map(id =>
+    found(byId.get(id), 'document', { field: 'sourceDocumentId' }),
+  );
 
   const { label, follows } = DOCUMENT_TYPES[draft.type];
-  for (const source of sources) {
-    if (
-      !follows.includes(
-        found(source, 'document', { field: 'sourceDocumentId' }).type,
-      )
-    ) {
-      throw invalid(
-        'sourceDocumentId',
-        `This ${label.toLowerCase()} cannot follow that document.`,
-      );
-    }
+  if (sources.some(source => !follows.includes(source.type))) {
+    throw invalid(
+      'sourceDocumentId',
+      `This ${label.toLowerCase()} cannot follow that document.`,
+    );
   }
   return sources;
 }
 
+/** Only a return crosses stores, where that is allowed and the customer is shared. */
 export const isWithinReach = (source, draft, company) =>
   source.storeId === draft.storeId ||
-  (draft.type === 'sale_return' && company.crossStoreReturns);
+  (draft.type === 'sale_return' &&
+    company.crossStoreReturns &&
+    !source.partyStoreId);
 
 export const soldByAnotherStore = place =>
   conflict('sold_by_another_store', 'Sold by another store', place);
 export const soldToAnotherCustomer = place =>
   conflict('other_party', 'Sold to another customer', place);
 
+/** The document's first line with a serial of the source, or else with one of its products. */
+function lineFrom(source, { lines }) {
+  const keys = new Set(source.lines.flatMap(line => line.serials).map(codeKey));
+  const products = indexBy(source.lines, 'productId');
+  return (
+    lines.find(line =>
+      line.serials.some(serial => keys.has(codeKey(serial))),
+    ) ?? lines.find(line => products.has(line.productId))
+  );
+}
+
 /** The store is checked first, then the customer. */
 export function checkSources(document, sources, company) {
   const isReturn = document.type === 'sale_return';
-  const placeOf = source => {
-    const productIds = source.lines.map(line => line.productId);
-    return {
-      line: document.lines.find(line => productIds.includes(line.productId))
-        ?.seq,
-    };
-  };
+  const placeOf = source => ({ line: lineFrom(source, document)?.seq });
 
   const outOfReach = sources.find(
     source => !isWithinReach(source, document, company),

@@ -1,7 +1,7 @@
 // Locks and reads all that a document's effects depend on. Every posting locks
 // in one order: documents, parties, levels, units, its number, then balances.
 import { unique } from '@nameplate/common/lists';
-import { freeCredits, lockParties } from '../../books/credits.js';
+import { freeCredits, lockParties, openDebts } from '../../books/credits.js';
 import { join, sql } from '../../db/sql.js';
 import { lockUnits, withSerials } from '../../serials/units.js';
 import {
@@ -50,7 +50,7 @@ function unitsInvolved(document, productIds, reservation) {
   return join(conditions, ' or ');
 }
 
-async function readOrderState(
+async function readSaleState(
   { db, today },
   { partyId, storeId, useCredit },
   [source],
@@ -72,6 +72,28 @@ async function readOrderState(
   };
 }
 
+/** What the customer owes the selling store, besides the sales that are coming back. */
+async function readReturnState({ db }, { partyId, isExchange }, sales) {
+  if (isExchange || sales.length === 0) return { otherDebts: [] };
+  const [, debts] = await Promise.all([
+    lockParties(db, [partyId]),
+    db.rows(openDebts(partyId, sales[0].storeId)),
+  ]);
+  const saleIds = new Set(sales.map(sale => sale.id));
+  return { otherDebts: debts.filter(debt => !saleIds.has(debt.againstId)) };
+}
+
+const MONEY_READERS = { sale: readSaleState, sale_return: readReturnState };
+
+/** Lent goods stay on the level of the warehouse that they left. */
+const warehousesInvolved = ({ warehouseId, toWarehouseId }, sources) => [
+  warehouseId,
+  toWarehouseId,
+  ...sources
+    .filter(({ type }) => type === 'loan_out')
+    .map(loan => loan.warehouseId),
+];
+
 /**
  * How each product has moved since its line was counted. `isStale` is for a count
  * that cannot be set against the book: another count changed that book since, or
@@ -80,7 +102,7 @@ async function readOrderState(
 const readChangesSinceCount = ({ db }, { lines, warehouseId }) =>
   db.rows(sql`
     select product_id, sum(m.qty) filter (where m.moved_at > counted_at)::bigint as qty,
-      bool_or(d.type = 'stocktake' or (m.kind = 'void' and d.posted_at <= counted_at)) as is_stale
+      bool_or(d.type = 'stocktake' or (m.kind = 'void' and coalesce(d.queued_at, d.posted_at) <= counted_at)) as is_stale
     from unnest(${lines.map(line => line.productId)}::uuid[], ${lines.map(line => line.countedAt)}::timestamptz[])
       as counted (product_id, counted_at)
     join stock_movements m using (product_id)
@@ -94,14 +116,13 @@ export async function lockState(context, document, sources) {
   const reservation = sources.find(
     source => source.type === 'pending_outbound',
   );
-  const order =
-    type === 'sale' ? await readOrderState(context, document, sources) : {};
+  const money = await MONEY_READERS[type]?.(context, document, sources);
   const productIds = await productsInvolved(context, document);
 
   const [, levels, units, reservations, changesSinceCount] = await Promise.all([
     RECEIVING_TYPES.includes(type) &&
       createLevels(context, productIds, toWarehouseId ?? warehouseId),
-    lockLevels(context, productIds, [warehouseId, toWarehouseId]),
+    lockLevels(context, productIds, warehousesInvolved(document, sources)),
     lockUnits(context, unitsInvolved(document, productIds, reservation)),
     isCount || reservation
       ? readReservations(context, productIds, warehouseId)
@@ -119,6 +140,6 @@ export async function lockState(context, document, sources) {
     units,
     reservations,
     changesSinceCount,
-    ...order,
+    ...money,
   };
 }

@@ -2,6 +2,7 @@ import { groupBy } from '@nameplate/common/lists';
 import { isZero, share, sum, times } from '@nameplate/common/money';
 import { countOf } from '@nameplate/common/text';
 import { conflict } from '../../http/refusals.js';
+import { onShelf, wasTakenApart } from '../../serials/UnitChanges.js';
 import {
   isFreeIn,
   namedUnits,
@@ -41,11 +42,11 @@ function assemble(posting, line) {
   const { effects, document } = posting;
   const parts = partLinesOf(line);
   requireParts(parts, line);
-  const wasTakenApart = unit =>
-    unit.productId === line.productId &&
-    unit.lastDocument?.type === 'disassembly' &&
-    unit.status === 'scrapped';
-  const bundles = receiveUnits(posting, line, wasTakenApart);
+  const bundles = receiveUnits(
+    posting,
+    line,
+    unit => unit.productId === line.productId && wasTakenApart(unit),
+  );
 
   const serialsByProduct = groupBy(
     line.componentSerials,
@@ -144,7 +145,7 @@ function takeApart(posting, line) {
   requireParts(parts, line);
 
   for (const unit of unitsInside)
-    effects.units.change(unit, document.type, { parentId: null });
+    effects.units.change(unit, document.type, onShelf(document.warehouse));
   for (const unit of bundles)
     effects.units.change(unit, document.type, {
       status: 'scrapped',

@@ -1,9 +1,13 @@
 // The checks on quantities and serials that several types share.
-import { canOpenDocument } from '@nameplate/common/documentTypes';
 import { groupBy, totalOf } from '@nameplate/common/lists';
 import { countOf } from '@nameplate/common/text';
 import { conflict } from '../../http/refusals.js';
-import { isInStock, isWithSupplier } from '../../serials/UnitChanges.js';
+import {
+  isInStock,
+  isWithSupplier,
+  wasTakenApart,
+} from '../../serials/UnitChanges.js';
+import { remarkFor } from '../remarks.js';
 
 export const placeOf = (line, { warehouseId }) => ({
   productId: line.productId,
@@ -31,13 +35,12 @@ export function requireAvailable(stock, document, lines) {
 export function requireNoExcess(lines, sources) {
   const line = lines.find(({ excess }) => excess > 0);
   if (!line) return;
-  const numbers = sources.map(source => source.number).join(', ');
+  const where =
+    sources.length > 1 ? 'the documents that this follows' : sources[0].number;
   throw conflict(
     'beyond_source',
-    `${line.product.name}: ${line.excess} more than is left on ${numbers}.`,
-    {
-      line: line.seq,
-    },
+    `Too many of ${line.product.name}: ${line.qty} listed, ${line.qty - line.excess} left on ${where}.`,
+    { line: line.seq },
   );
 }
 
@@ -54,31 +57,31 @@ export function requireSerialCount(
   throw conflict('serial_count', message, { line: seq });
 }
 
-function situationOf(unit, warehouseId) {
+export function situationOf(unit, { warehouseId }) {
+  if (unit.status === 'in_repair') return 'is in repair after its sale';
   if (unit.parentId) return 'is inside a bundle';
   if (unit.reservationId) return 'is reserved';
   if (unit.warehouseId && unit.warehouseId !== warehouseId)
     return 'is in another warehouse';
   if (isWithSupplier(unit)) return 'went back to the supplier';
+  if (wasTakenApart(unit)) return 'was taken apart';
   return {
     in_stock: 'is already in stock',
     sold: 'is already sold',
     loaned: 'is on loan',
     returned: 'is held as faulty',
-    in_repair: 'is in repair',
     scrapped: 'was scrapped',
   }[unit.status];
 }
 
-/** "A1 (Vista TV) is already sold, on SA-RV-20270107-0001." */
-export function describeUnit(unit, { warehouseId }, user) {
-  const { lastDocument } = unit;
-  const source =
-    lastDocument && canOpenDocument(user, lastDocument)
-      ? `, on ${lastDocument.number}`
-      : '';
-  return `${unit.serial} (${unit.productName}) ${situationOf(unit, warehouseId)}${source}.`;
-}
+export const remarkOnUnit = (unit, situation) => ({
+  text: `${unit.serial} (${unit.productName}) ${situation}`,
+  document: unit.lastDocument,
+});
+
+/** Tells a user why a document cannot have this unit. */
+export const describeUnit = (unit, document, user) =>
+  remarkFor(user, remarkOnUnit(unit, situationOf(unit, document))).message;
 
 /** The units that a line names, each of its product, outside any bundle, and `accepted`. */
 export function namedUnits({ effects, document, state }, line, accepted) {
@@ -126,7 +129,7 @@ export function receiveUnits(
   requireSerialCount(line);
   return line.serials.map(serial => {
     const known = effects.units.find(serial);
-    if (known && (known.parentId || !(known.isVoid || reusable(known)))) {
+    if (known && !known.isVoid && !reusable(known)) {
       throw conflict(
         'serial_known',
         describeUnit(known, document, state.user),

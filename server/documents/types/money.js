@@ -1,15 +1,10 @@
 // The money entries that several types share.
 import { formatMoney } from '@nameplate/common/currencies';
 import { DOCUMENT_TYPES } from '@nameplate/common/documentTypes';
-import {
-  ZERO,
-  compare,
-  isPositive,
-  max,
-  min,
-  subtract,
-} from '@nameplate/common/money';
+import { compare, isPositive } from '@nameplate/common/money';
+import { allocate } from '@nameplate/common/payments';
 import { offset } from '../../books/credits.js';
+import { cashMove } from '../../books/journals.js';
 import { conflict } from '../../http/refusals.js';
 
 /** Changes what is owed on this document. A walk-in has no balance to change. */
@@ -26,36 +21,40 @@ export function owe(
 
 /** Money into the document's account, or out of it if negative. */
 export function bank({ effects, document }, amount) {
-  const kind = isPositive(amount) ? 'receipt' : 'payment';
-  effects.books.ledger.push({ accountId: document.accountId, kind, amount });
+  effects.books.ledger.push(cashMove(document.accountId, amount));
 }
 
-/** A return's credit first clears what is still owed on the documents that it follows. */
-export function clearSourceDebts({ effects, document, state }, credit) {
-  effects.payable = state.sources.reduce((left, source) => {
-    const cleared = min(left, max(source.due, ZERO));
-    const { storeId, partyId } = source;
-    const ends = {
-      from: { storeId, againstId: document.id },
-      to: { storeId, againstId: source.id },
-    };
-    effects.books.party.push(...offset(partyId, cleared, ends));
-    return subtract(left, cleared);
-  }, credit);
+/** A return's credit clears what is owed on its sources, then `otherDebts`. Only the rest can be refunded. */
+export function clearDebts(
+  { effects, document, state },
+  credit,
+  otherDebts = [],
+) {
+  const ownDebts = state.sources
+    .filter(source => isPositive(source.due))
+    .map(({ id, storeId, due }) => ({ againstId: id, storeId, amount: due }));
+  const { shares, left } = allocate(credit, [...ownDebts, ...otherDebts]);
+  for (const to of shares) {
+    const from = { storeId: to.storeId, againstId: document.id };
+    effects.books.party.push(
+      ...offset(document.partyId, to.amount, { from, to }),
+    );
+  }
+  effects.payable = left;
+}
+
+function overpaid({ type }, limit) {
+  const message = ['sale_return', 'purchase_return'].includes(type)
+    ? `At most ${limit} can be refunded. A return first clears what is still owed.`
+    : `That is more than the ${limit} that is due.`;
+  return conflict('overpaid', message, { field: 'paid' });
 }
 
 export function checkPaid(document, payable, currency) {
   const { party, paidLabel } = DOCUMENT_TYPES[document.type];
   if (!paidLabel) return;
   const difference = compare(document.paid, payable);
-  if (difference > 0) {
-    const limit = formatMoney(payable, currency);
-    throw conflict(
-      'overpaid',
-      `${paidLabel}: enter no more than the ${limit} that is due.`,
-      { field: 'paid' },
-    );
-  }
+  if (difference > 0) throw overpaid(document, formatMoney(payable, currency));
   if (difference < 0 && !document.partyId) {
     throw conflict(
       'party_needed',

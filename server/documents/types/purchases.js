@@ -1,4 +1,5 @@
 import { negate, subtract, sum } from '@nameplate/common/money';
+import { codeKey } from '@nameplate/common/text';
 import { conflict } from '../../http/refusals.js';
 import { isHeld } from '../../serials/UnitChanges.js';
 import {
@@ -11,7 +12,7 @@ import {
   requireSerialCount,
   shortage,
 } from './goods.js';
-import { bank, clearSourceDebts, owe } from './money.js';
+import { bank, clearDebts, owe } from './money.js';
 
 export function purchase(posting) {
   const { effects, document } = posting;
@@ -36,26 +37,26 @@ function faultyQty({ effects, document }, line) {
     .length;
 }
 
-function requireBoughtOn(source, line, units) {
+function requireBoughtOn(source, lines) {
   const bought = new Set(
-    source.lines
-      .filter(other => other.productId === line.productId)
-      .flatMap(other => other.leftSerials),
+    source.lines.flatMap(line => line.leftSerials).map(codeKey),
   );
-  const stranger =
-    line.draws.length === 0
-      ? line.product.name
-      : units.find(unit => !bought.has(unit.serial))?.serial;
-  if (stranger)
-    throw conflict(
-      'beyond_source',
-      `${stranger} was not bought on ${source.number}.`,
-      { line: line.seq },
-    );
+  for (const { product, serials, draws, seq } of lines) {
+    const stranger =
+      draws.length === 0
+        ? product.name
+        : serials.find(serial => !bought.has(codeKey(serial)));
+    if (stranger)
+      throw conflict(
+        'beyond_source',
+        `${stranger} was not bought on ${source.number}.`,
+        { line: seq },
+      );
+  }
 }
 
 function sendBack(posting, line) {
-  const { effects, document, state } = posting;
+  const { effects, document } = posting;
   const place = placeOf(line, document);
   const faulty = faultyQty(posting, line);
   const { held } = effects.stock.level(place);
@@ -67,7 +68,6 @@ function sendBack(posting, line) {
     line,
     unit => isFreeIn(document)(unit) || isHeld(unit, document.warehouseId),
   );
-  for (const source of state.sources) requireBoughtOn(source, line, units);
   for (const unit of units)
     effects.units.change(unit, document.type, {
       status: 'returned',
@@ -89,10 +89,11 @@ export function purchaseReturn(posting) {
   requireNoExcess(document.lines, state.sources);
 
   const cost = sum(document.lines.map(line => sendBack(posting, line)));
+  for (const source of state.sources) requireBoughtOn(source, document.lines);
   effects.stockDifference(document.storeId, subtract(document.total, cost));
 
   owe(posting, 'purchase_return', negate(document.total));
-  clearSourceDebts(posting, document.total);
+  clearDebts(posting, document.total);
   owe(posting, 'refund', document.paid);
   bank(posting, document.paid);
 }

@@ -1,5 +1,4 @@
 import { formatMoney } from '@nameplate/common/currencies';
-import { groupBy, totalOf } from '@nameplate/common/lists';
 import {
   ZERO,
   add,
@@ -8,14 +7,16 @@ import {
   min,
   negate,
   subtract,
+  sum,
   sumOf,
 } from '@nameplate/common/money';
+import { allocate } from '@nameplate/common/payments';
 import { offset } from '../../books/credits.js';
-import { conflict, invalid } from '../../http/refusals.js';
+import { conflict } from '../../http/refusals.js';
 import { requireAvailable, requireNoExcess, takeLine } from './goods.js';
 import { endLoan } from './loans.js';
 import { bank, owe } from './money.js';
-import { freeUnitsBeyond, release } from './reservations.js';
+import { freeReplacedUnits, spendReservations } from './reservations.js';
 
 /** What every entry of a sale, or of its return, says about that sale. */
 export const factsOf = ({
@@ -50,11 +51,8 @@ function handOver(posting) {
   };
   const facts = factsOf({ ...document, purchasedOn: state.purchasedOn });
 
-  requireAvailable(
-    effects.stock,
-    document,
-    lines.filter(line => !isLent(line)),
-  );
+  const fromStock = lines.filter(line => !isLent(line));
+  requireAvailable(effects.stock, document, fromStock);
   for (const line of lines) {
     const cost = (isLent(line) ? endLoan : takeLine)(posting, line, sold);
     effects.books.sales.push({
@@ -75,7 +73,7 @@ function handOver(posting) {
   effects.storeOwes(
     storeId,
     document.warehouse.storeId,
-    sumOf(effects.books.sales, 'cost'),
+    sum(fromStock.map(line => effects.lineResults.get(line.seq).cost)),
   );
 }
 
@@ -93,51 +91,28 @@ function spendCredit(posting) {
     });
   }
 
-  state.credits.reduce(
-    (wanted, from) => {
-      const amount = min(wanted, from.amount);
-      effects.books.party.push(
-        ...offset(partyId, amount, { from, to: { storeId, againstId: id } }),
-      );
-      effects.storeOwes(from.storeId, storeId, amount);
-      return subtract(wanted, amount);
-    },
-    add(used, refund),
-  );
+  const to = { storeId, againstId: id };
+  for (const from of allocate(add(used, refund), state.credits).shares) {
+    effects.books.party.push(...offset(partyId, from.amount, { from, to }));
+    effects.storeOwes(from.storeId, storeId, from.amount);
+  }
   owe(posting, 'refund', refund);
   bank(posting, negate(refund));
   effects.payable = subtract(price, used);
 }
 
 export function sale(posting) {
-  const { effects, document, state } = posting;
-  const [source] = state.sources;
-  if (
-    source?.type === 'pending_outbound' &&
-    source.warehouseId !== document.warehouseId
-  ) {
-    throw invalid(
-      'warehouseId',
-      `The goods of ${source.number} are reserved in ${source.warehouseName}.`,
-    );
-  }
+  const { document, state } = posting;
   requireNoExcess(document.lines, state.sources);
 
-  const linesByProduct = groupBy(document.lines, line => line.productId);
-  const usedOf = ({ qty, productId }) =>
-    Math.min(qty, totalOf(linesByProduct.get(productId), 'qty'));
-  const own = state.reservations.filter(
-    reservation => reservation.reservationId === source.id,
-  );
-  for (const reservation of own)
-    release(effects, reservation, usedOf(reservation));
-  handOver(posting);
-  for (const reservation of own)
-    freeUnitsBeyond(
-      effects,
-      reservation,
-      reservation.qty - usedOf(reservation),
-    );
+  const [source] = state.sources;
+  if (source?.type === 'pending_outbound') {
+    const reservationsLeft = spendReservations(posting, source);
+    handOver(posting);
+    freeReplacedUnits(posting, source, reservationsLeft);
+  } else {
+    handOver(posting);
+  }
 
   owe(posting, 'sale', document.total);
   spendCredit(posting);

@@ -10,7 +10,7 @@ import {
   requireNoExcess,
   requireSerialCount,
 } from './goods.js';
-import { bank, clearSourceDebts, owe } from './money.js';
+import { bank, clearDebts, owe } from './money.js';
 import { factsOf } from './sale.js';
 
 function requireNoPartInRepair(posting, unit, line) {
@@ -82,7 +82,7 @@ export function saleReturn(posting) {
     ([saleId, ofSale]) =>
       reverseSubsidy(effects.books, document.id, sales.get(saleId), ofSale),
   );
-  clearSourceDebts(posting, subtract(document.total, ...subsidies));
+  clearDebts(posting, subtract(document.total, ...subsidies), state.otherDebts);
   owe(posting, 'refund', document.paid, sellerId);
   bank(posting, negate(document.paid));
   effects.storeOwes(

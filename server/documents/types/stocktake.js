@@ -2,7 +2,13 @@ import { indexBy } from '@nameplate/common/lists';
 import { ZERO, portion, subtract, sum, times } from '@nameplate/common/money';
 import { codeKey } from '@nameplate/common/text';
 import { conflict } from '../../http/refusals.js';
-import { describeUnit, placeOf, requireSerialCount } from './goods.js';
+import { wasTakenApart } from '../../serials/UnitChanges.js';
+import {
+  placeOf,
+  remarkOnUnit,
+  requireSerialCount,
+  situationOf,
+} from './goods.js';
 import { release, unitsReservedBy } from './reservations.js';
 
 const countAgain = line =>
@@ -26,11 +32,28 @@ function compareQuantities({ effects, document }, line, bookQty) {
   };
 }
 
+/** A bundle that was taken apart is on the books as its parts, so its old label brings nothing in. */
+const canComeIn = (unit, { productId }) =>
+  !unit ||
+  unit.isVoid ||
+  (unit.productId === productId &&
+    unit.status === 'scrapped' &&
+    !wasTakenApart(unit));
+
+function flagOf(unit, line, document) {
+  const situation =
+    unit.productId === line.productId
+      ? situationOf(unit, document)
+      : 'is booked as another product';
+  return { serial: unit.serial, ...remarkOnUnit(unit, situation) };
+}
+
 function compareSerials({ effects, document }, line) {
   const { units } = effects;
   const isHere = unit =>
     unit.warehouseId === document.warehouseId && !unit.parentId;
-  const hasMovedSince = unit => unit.movedAt > line.countedAt;
+  const hasMovedSince = unit =>
+    unit.movedAt > line.countedAt && unit.lastDocumentId !== document.id;
 
   const counted = new Set(line.serials.map(codeKey));
   const missing = units
@@ -47,30 +70,20 @@ function compareSerials({ effects, document }, line) {
     });
   }
 
-  // Whoever opens this count later may belong to this store alone.
-  const reader = { role: 'manager', storeIds: [document.storeId] };
+  const isExpected = unit =>
+    unit?.productId === line.productId &&
+    !unit.isVoid &&
+    (isHere(unit) || hasMovedSince(unit));
   const found = [];
   const flags = [];
   for (const serial of line.serials) {
     const unit = units.find(serial);
-    const isOurs = unit?.productId === line.productId;
-    if (isOurs && !unit.isVoid && (isHere(unit) || hasMovedSince(unit)))
-      continue;
-    if (
-      !unit ||
-      unit.isVoid ||
-      (isOurs && unit.status === 'scrapped' && !unit.parentId)
-    ) {
+    if (isExpected(unit)) continue;
+    if (canComeIn(unit, line))
       found.push(
-        units.receive(serial, 'found', line.productId, document.warehouse)
-          .serial,
+        units.receive(serial, 'found', line.productId, document.warehouse),
       );
-    } else {
-      flags.push({
-        serial: unit.serial,
-        message: describeUnit(unit, document, reader),
-      });
-    }
+    else flags.push(flagOf(unit, line, document));
   }
 
   return {
@@ -78,7 +91,7 @@ function compareSerials({ effects, document }, line) {
     gained: found.length,
     heldLost: missing.filter(unit => unit.status === 'returned').length,
     missing: missing.map(unit => unit.serial),
-    found,
+    found: found.map(unit => unit.serial),
     flags,
   };
 }
@@ -92,24 +105,22 @@ function valueOfGain({ effects, document }, line, gained) {
 }
 
 /** Newest first. What a reservation holds by serial is still here, so it keeps that. */
-function releaseUncovered({ effects, document, state }, line) {
+function releaseUncovered({ effects, state }, line) {
   const flags = [];
   for (const reservation of state.reservations.filter(
     other => other.productId === line.productId,
   )) {
-    const unnamed =
-      reservation.qty - unitsReservedBy(effects, reservation).length;
-    const qty = Math.min(unnamed, -effects.stock.available(reservation));
-    if (qty <= 0) continue;
+    const uncovered = -effects.stock.available(reservation);
+    if (uncovered <= 0) break;
+    const named = unitsReservedBy(effects, reservation).length;
+    const qty = Math.min(reservation.qty - named, uncovered);
+    if (qty === 0) continue;
     release(effects, reservation, qty);
-    flags.push(
-      reservation.storeId === document.storeId
-        ? {
-            documentId: reservation.reservationId,
-            message: `${qty} no longer reserved for ${reservation.number}.`,
-          }
-        : { message: `${qty} no longer reserved for another store's order.` },
-    );
+    const { reservationId: id, number, storeId } = reservation;
+    flags.push({
+      text: `Released ${qty} that had been reserved`,
+      document: { id, number, storeId, type: 'pending_outbound' },
+    });
   }
   return flags;
 }
@@ -161,7 +172,12 @@ export function stocktake(posting) {
     );
   }
 
-  const differences = document.lines.map(line =>
+  // Whether a bundle is there decides whether its parts can be found by themselves.
+  const isBundle = line => line.product.components.length > 0;
+  const bundlesFirst = [...document.lines].sort(
+    (a, b) => isBundle(b) - isBundle(a),
+  );
+  const differences = bundlesFirst.map(line =>
     adjust(posting, line, changes.get(line.productId)),
   );
   if (!document.isOpening)

@@ -30,6 +30,11 @@ export async function checkNothingDepends({ db }, document) {
     );
   if (document.claim)
     throw cannotVoid(document, 'it has a subsidy claim. Withdraw that first.');
+  if (money?.kind === 'sale_return')
+    throw cannotVoid(
+      document,
+      `the credit of ${money.number} paid towards it. Void that first.`,
+    );
   if (money?.type === 'document')
     throw cannotVoid(
       document,

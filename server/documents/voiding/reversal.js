@@ -2,7 +2,8 @@ import { groupBy, indexBy } from '@nameplate/common/lists';
 import { ZERO, max, negate, subtract } from '@nameplate/common/money';
 import { placeKey } from '../../stock/StockChanges.js';
 import { Effects } from '../posting/Effects.js';
-import { describeUnit } from '../types/goods.js';
+import { remarkFor } from '../remarks.js';
+import { remarkOnUnit } from '../types/goods.js';
 import { cannotVoid } from './obstacles.js';
 import { valueWithout } from './replay.js';
 
@@ -13,16 +14,23 @@ const NEVER_RECEIVED = {
   isVoid: true,
 };
 
+function requireUnmoved(document, unit, user) {
+  if (unit.lastDocumentId !== document.id) {
+    const { message } = remarkFor(user, remarkOnUnit(unit, 'has moved since'));
+    throw cannotVoid(document, message);
+  }
+  if (unit.status === 'in_repair')
+    throw cannotVoid(
+      document,
+      `${unit.serial} is in repair. End that job first.`,
+    );
+}
+
 function restoreUnits(effects, document, { units, formerStates, user }) {
   const byId = indexBy(units, 'id');
   for (const { unitId, before } of formerStates) {
     const unit = byId.get(unitId);
-    if (unit.lastDocumentId !== document.id || unit.status === 'in_repair') {
-      throw cannotVoid(
-        document,
-        `a unit has moved since. ${describeUnit(unit, unit, user)}`,
-      );
-    }
+    requireUnmoved(document, unit, user);
     // A count frees reservations for good: their orders may have ended since.
     const lapsed = document.type === 'stocktake' && { reservationId: null };
     effects.units.set(unit, 'void', {

@@ -29,7 +29,7 @@ const readRecentMovements = (db, id) =>
     where m.id >= first.id and m.qty <> 0 order by m.id`);
 
 /** What the document did, and how its stock and units stand now. */
-async function lockStoredEffects(context, { id, warehouseId, toWarehouseId }) {
+async function lockStoredEffects(context, id) {
   const { db } = context;
   const moved = await db.rows(sql`
       select product_id, warehouse_id, ${nameFrom('products', 'product_id')} as product_name,
@@ -48,7 +48,7 @@ async function lockStoredEffects(context, { id, warehouseId, toWarehouseId }) {
     lockLevels(
       context,
       moved.map(place => place.productId),
-      [warehouseId, toWarehouseId],
+      moved.map(place => place.warehouseId),
     ),
     lockUnits(
       context,
@@ -84,7 +84,7 @@ export async function voidDocument(context, id, reason) {
   const { db, user, now } = context;
   const { document, warehouses, storeIds } = await lockPosted(context, id);
   await checkNothingDepends(context, document);
-  const stored = await lockStoredEffects(context, document);
+  const stored = await lockStoredEffects(context, id);
   const effects = reversalEffects(document, {
     ...stored,
     warehouses,

@@ -76,7 +76,7 @@ test('a statement runs from its opening balance through each movement to the clo
   const { shop, tv, chen, sale, path } = await withOldDebt();
   goTo('2027-03-10');
   await shop.follow(sale, 'sale_return', [line(tv, ['A1'])]);
-  await pay(shop, chen, '200', { date: '2027-03-05' });
+  await pay(shop, chen, '200', { date: '2027-03-05', isAdvance: true });
 
   const statement = await shop.get(path, MARCH);
   assertFields(statement, {

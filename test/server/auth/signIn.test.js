@@ -94,6 +94,13 @@ test('tries are limited alike whether or not the account exists', async () => {
   );
 });
 
+test('a burst of right passwords locks nobody out', async () => {
+  const shop = await openShop(server);
+  const attempt = () => signIn(shop.user.authUserId, shop.password);
+  await Promise.all(Array.from({ length: 25 }, attempt));
+  assert.equal((await attempt()).status, 200);
+});
+
 test('an invite works once, for its own login, within five tries and seven days', async () => {
   const shop = await openShop(server);
   const [good, guessed, withdrawn, late] = [

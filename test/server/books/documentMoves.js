@@ -114,13 +114,13 @@ const following = type => async world => {
   const goods = product.serialTracked
     ? [...new Set(named)].slice(random.chance(0.2) ? 1 : 0).slice(0, qty)
     : qty;
-  const { storeId, warehouseId } =
-    type === 'sale_return' ? random.pick(places) : source;
+  const place = random.pick([source, source, source, ...places]);
+  const { storeId } = type === 'sale_return' ? place : source;
   return post(
     world,
     type,
     [line(product, goods, { faulty: random.chance(0.3) })],
-    { storeId, warehouseId, sourceDocumentId: source.id },
+    { storeId, warehouseId: place.warehouseId, sourceDocumentId: source.id },
   );
 };
 

@@ -34,6 +34,11 @@ test('a discount is shared out exactly, and never takes a line below zero', () =
   fc.assert(property, { seed: 7, numRuns: 1000 });
 });
 
+test('rounding on many small lines does not pile up on the last', () => {
+  const lines = [...Array(100).fill('0.40'), '3960.00'];
+  assert.equal(share('40.00', lines).at(-1), '39.60');
+});
+
 test('amounts are exact, and are written as a shop writes them', () => {
   assert.deepEqual(
     [

@@ -97,6 +97,41 @@ test('a unit inside a bundle follows it, cannot be taken alone, and comes back o
   assertFields(await shop.stockOf(tv), { qty: 2, value: '4000.00' });
 });
 
+async function openShopWithKit() {
+  const { shop, tv } = await openStockedShop(server);
+  const kit = await shop.addProduct({
+    name: 'TV kit',
+    serialTracked: true,
+    components: [line(tv)],
+  });
+  await shop.postDocument('assembly', [
+    line(kit, ['K1'], { componentSerials: ['A1'] }),
+  ]);
+  return { shop, tv, kit };
+}
+
+test('a count finds the part of a bundle that someone has unpacked', async () => {
+  const { shop, tv, kit } = await openShopWithKit();
+  const countedAt = server.clock().toISOString();
+  const count = await shop.postDocument('stocktake', [
+    line(tv, ['A1', 'A2'], { countedAt }),
+    line(kit, [], { countedAt }),
+  ]);
+  assertFields(await shop.trace('A1'), { status: 'in_stock', insideOf: null });
+
+  await shop.voidDocument(count);
+  assert.equal((await shop.trace('A1')).insideOf.serial, 'K1');
+});
+
+test('the label of a bundle that was taken apart brings nothing into a count', async () => {
+  const { shop, kit } = await openShopWithKit();
+  await shop.postDocument('disassembly', [line(kit, ['K1'])]);
+  const { lines } = await shop.postDocument('stocktake', [line(kit, ['K1'])]);
+
+  assert.match(lines[0].outcome.flags[0].message, /was taken apart/);
+  assert.equal((await shop.stockOf(kit)).qty, 0);
+});
+
 test('a recipe cannot be circular, or hide a serial in an untracked bundle', async () => {
   const { shop, tv, cable } = await openStockedShop(server);
   const pair = await shop.addProduct({ components: [line(cable, 2)] });

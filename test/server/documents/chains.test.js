@@ -90,6 +90,45 @@ test('delivering another unit frees the one that was reserved, and a void reserv
   assert.equal((await shop.reread(outbound)).isOpen, true);
 });
 
+/** A1 is reserved at 3,000, and at 2,000 either `second` or any unit. */
+async function reserveAtTwoPrices(second = 1) {
+  const { shop, tv, chen } = await openStockedShop(server);
+  await shop.buy([line(tv, ['A3'])]);
+  const outbound = await shop.postDocument(
+    'pending_outbound',
+    [
+      line(tv, ['A1'], { unitPrice: '3000' }),
+      line(tv, second, { unitPrice: '2000' }),
+    ],
+    { partyId: chen.id },
+  );
+  async function deliver(...serials) {
+    const { lines } = await shop.follow(
+      outbound,
+      'sale',
+      serials.map(serial => line(tv, [serial])),
+    );
+    return lines.map(({ net }) => net);
+  }
+  return { shop, outbound, deliver };
+}
+
+test('a named unit keeps its own price, whatever is delivered before it', async () => {
+  const together = await reserveAtTwoPrices();
+  assert.deepEqual(await together.deliver('A2', 'A1'), ['2000.00', '3000.00']);
+
+  const inParts = await reserveAtTwoPrices();
+  assert.deepEqual(await inParts.deliver('A2'), ['2000.00']);
+  assert.deepEqual(await inParts.deliver('A1'), ['3000.00']);
+});
+
+test('the unit that a delivery frees is the one whose line it used', async () => {
+  const { shop, outbound, deliver } = await reserveAtTwoPrices(['A2']);
+  assert.deepEqual(await deliver('A3'), ['3000.00']);
+  assert.equal((await shop.trace('A1')).reservationId, null);
+  assert.equal((await shop.trace('A2')).reservationId, outbound.id);
+});
+
 test('closing an order frees its goods, and leaves the deposit as credit', async () => {
   const { shop, tv, cable, chen } = await openStockedShop(server);
   const outbound = await shop.postDocument(
@@ -139,63 +178,6 @@ test("a following document keeps to its source's type, store, customer and statu
   );
   await shop.voidDocument(order);
   await assert.rejects(deliver(), { code: 'source_not_posted' });
-});
-
-test('a loan stays ours and open until it comes back or is sold', async () => {
-  const { shop, tv, chen } = await openStockedShop(server);
-  const loan = await shop.postDocument('loan_out', [line(tv, ['A1', 'A2'])], {
-    partyId: chen.id,
-  });
-  assertFields(await shop.stockOf(tv), { qty: 0, loaned: 2 });
-  assertFields(await shop.trace('A1'), {
-    status: 'loaned',
-    customerName: 'Chen Yu',
-  });
-  assert.equal(await shop.balanceOf(chen), '0.00');
-
-  server.clock.advance({ days: 15 });
-  assert.equal((await shop.get('/home')).overdueLoans, 1);
-  assert.equal(
-    (await shop.list('/documents', { status: 'overdue' }))[0].id,
-    loan.id,
-  );
-
-  await shop.postDocument('loan_return', [line(tv, ['A1'])]);
-  await assert.rejects(shop.follow(loan, 'sale', [line(tv, ['A1'])]), {
-    code: 'serial_unavailable',
-  });
-  const sale = await shop.follow(loan, 'sale', [line(tv, ['A2'])]);
-  assertFields(sale.lines[0], { net: '2999.00', cost: '2000.00' });
-  assertFields(await shop.stockOf(tv), { qty: 1, value: '2000.00', loaned: 0 });
-  assert.equal((await shop.get('/home')).overdueLoans, 0);
-});
-
-test('in an exchange only the difference changes hands, either way', async () => {
-  const { shop, tv, chen } = await openStockedShop(server);
-  await shop.sell(chen, [line(tv, ['A1'])], { paid: '2999' });
-  async function exchange(old, replacement, unitPrice, money) {
-    const credit = await shop.postDocument('sale_return', [line(tv, [old])]);
-    return shop.follow(
-      credit,
-      'sale',
-      [line(tv, [replacement], { unitPrice })],
-      money,
-    );
-  }
-
-  assertFields(await exchange('A1', 'A2', '3200', { paid: '201' }), {
-    due: '0.00',
-  });
-  assertFields(await exchange('A2', 'A1', '3000', { refund: '200' }), {
-    due: '0.00',
-  });
-  assert.deepEqual(
-    [await shop.cash(), await shop.balanceOf(chen)],
-    ['3000.00', '0.00'],
-  );
-  await assert.rejects(exchange('A1', 'A2', '2900', { refund: '100.01' }), {
-    field: 'refund',
-  });
 });
 
 test("a transfer moves goods at the sender's average, which the receiver owes", async () => {

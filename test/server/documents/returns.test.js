@@ -6,6 +6,7 @@ import {
   debtBetween,
   stockDifferenceOf,
 } from '../../support/assertions.js';
+import { ALL_TIME } from '../../support/money.js';
 import { startTestServer } from '../../support/server.js';
 import { line, openShop } from '../../support/shop.js';
 import { openStockedShop } from '../../support/stockedShop.js';
@@ -100,24 +101,6 @@ test('untracked goods name their sale, and come back in parts to the cent', asyn
   assert.equal(await shop.balanceOf(chen), '0.00');
 });
 
-test('a return clears debt before anything is refunded', async () => {
-  const { shop, tv, chen } = await openStockedShop(server);
-  const sale = await shop.sell(chen, [line(tv, ['A1'])], { paid: '1000' });
-  const refunding = paid =>
-    shop.follow(sale, 'sale_return', [line(tv, ['A1'])], { paid });
-
-  await assert.rejects(refunding('1000.01'), { code: 'overpaid' });
-  await refunding('1000');
-  assert.deepEqual(
-    [
-      await shop.balanceOf(chen),
-      await shop.cash(),
-      (await shop.reread(sale)).due,
-    ],
-    ['0.00', '0.00', '0.00'],
-  );
-});
-
 test('another store takes a return only once headquarters allows it', async () => {
   const { shop, tv, chen } = await openStockedShop(server);
   const northgate = await shop.addStore();
@@ -143,6 +126,30 @@ test('another store takes a return only once headquarters allows it', async () =
   );
   assert.equal(await shop.cash(northgate), '-2999.00');
   assert.equal(await debtBetween(server, shop, northgate), '999.00');
+});
+
+test('no other store takes a return from a customer who is not shared', async () => {
+  const { shop, tv } = await openStockedShop(server);
+  const own = await shop.addCustomer('Dan Wu', { sharedAcrossStores: false });
+  await shop.sell(own, [line(tv, ['A1'])]);
+  await shop.patch('/company', { crossStoreReturns: true });
+  const clerk = await shop.hire('sales', await shop.addStore());
+
+  await assert.rejects(clerk.postDocument('sale_return', [line(tv, ['A1'])]), {
+    message: 'Sold by another store',
+  });
+});
+
+test("a refusal marks the line with the other buyer's unit", async () => {
+  const { shop, tv, chen } = await openStockedShop(server);
+  const lines = [line(tv, ['A1']), line(tv, ['A2'])];
+  await shop.sell(chen, [lines[0]]);
+  await shop.sell(await shop.addCustomer('Dan Wu'), [lines[1]]);
+
+  await assert.rejects(
+    shop.postDocument('sale_return', lines, { partyId: chen.id }),
+    { code: 'other_party', line: 2 },
+  );
 });
 
 test('faulty goods are held until they are restocked, scrapped or sent back', async () => {
@@ -175,6 +182,16 @@ test('faulty goods are held until they are restocked, scrapped or sent back', as
   assertFields(await shop.stockOf(tv), { qty: 1, available: 1 });
   assertFields(await shop.stockOf(cable), { qty: 8, available: 8 });
   assert.equal(await stockDifferenceOf(server, shop), '-10.00');
+  const [loss] = await shop.list('/profit/entries', {
+    ...ALL_TIME,
+    figure: 'stockDifferences',
+  });
+  assertFields(loss, { label: 'Faulty goods scrapped', amount: '-10.00' });
+
+  await shop.patch(`/stores/${shop.storeId}`, { isActive: false });
+  await assert.rejects(decide('scrap', line(cable)), {
+    code: 'store_inactive',
+  });
 });
 
 test('goods go back to a supplier at the average, and the gap is a stock difference', async () => {

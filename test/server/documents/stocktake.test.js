@@ -94,6 +94,7 @@ test('a count of serials scraps the missing, takes in the unknown and flags the 
       {
         serial: 'A3',
         message: `A3 (Vista TV) is already sold, on ${sale.number}.`,
+        documentId: sale.id,
       },
     ],
   });
@@ -101,6 +102,20 @@ test('a count of serials scraps the missing, takes in the unknown and flags the 
 
   await shop.postDocument('stocktake', [line(tv, ['A1', 'A2', 'N1', 'L1'])]);
   assert.equal((await shop.trace('A2')).status, 'in_stock');
+});
+
+test("a flag names another store's document only to those who may open it", async () => {
+  const { shop, tv, chen } = await openStockedShop(server);
+  const sale = await shop.sell(chen, [line(tv, ['A1'])]);
+  const manager = await shop.hire('manager', await shop.addStore());
+  const posted = await manager.postDocument('stocktake', [line(tv, ['A1'])]);
+  const messageOn = ({ lines }) => lines[0].outcome.flags[0].message;
+
+  assert.equal(messageOn(posted), 'A1 (Vista TV) is already sold.');
+  assert.equal(
+    messageOn(await shop.reread(posted)),
+    `A1 (Vista TV) is already sold, on ${sale.number}.`,
+  );
 });
 
 test('a reservation that a count cannot cover is released and flagged', async () => {
@@ -117,8 +132,8 @@ test('a reservation that a count cannot cover is released and flagged', async ()
   assert.deepEqual(
     lines.flatMap(({ outcome }) => outcome.flags.map(flag => flag.message)),
     [
-      `3 no longer reserved for ${newer.number}.`,
-      `1 no longer reserved for ${older.number}.`,
+      `Released 3 that had been reserved, on ${newer.number}.`,
+      `Released 1 that had been reserved, on ${older.number}.`,
     ],
   );
   await shop.voidDocument(newer);

@@ -118,7 +118,7 @@ test('a void names what stands in its way, and works once that is undone', async
   );
   await assert.rejects(
     shop.voidDocument(purchase),
-    /a unit has moved since. A1/,
+    new RegExp(`A1 .* has moved since, on ${credit.number}`),
   );
   for (const document of [credit, sale, purchase])
     await shop.voidDocument(document);
