@@ -1,4 +1,4 @@
-import { formatChange } from '@nameplate/common/analytics';
+import { formatChange, percentChange } from '@nameplate/common/analytics';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
@@ -14,6 +14,9 @@ export function Ranking({ title, groups, measure = 'sales', color }) {
   const figure = useFigure();
   const sizeOf = group => Number(group[measure].now);
   const largest = Math.max(0, ...groups.map(sizeOf));
+  const hasChanges = groups.some(
+    group => percentChange(group[measure]) !== null,
+  );
   return (
     <Card title={title}>
       <ShortList items={groups}>
@@ -24,14 +27,16 @@ export function Ranking({ title, groups, measure = 'sales', color }) {
               <Text variant="strong">
                 {figure(measure, group[measure].now)}
               </Text>
-              <Text
-                variant="tag"
-                align="right"
-                tone={toneOfChange(group[measure], measure)}
-                style={styles.change}
-              >
-                {formatChange(group[measure], measure)}
-              </Text>
+              {hasChanges && (
+                <Text
+                  variant="tag"
+                  align="right"
+                  tone={toneOfChange(group[measure], measure)}
+                  style={styles.change}
+                >
+                  {formatChange(group[measure], measure)}
+                </Text>
+              )}
             </Row>
             <ProgressBar fraction={sizeOf(group) / largest} color={color} />
           </View>

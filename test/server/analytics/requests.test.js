@@ -17,6 +17,8 @@ const READINGS = {
   'weekly sales brief': 'Net sales | Day | 1 – 7 Jan 2027 | 25 – 31 Dec 2026',
   'monthly report for October': 'Day | 1 – 31 Oct 2026 | 1 – 30 Sep 2026',
   'weekly sales in December': 'Week | 1 – 31 Dec 2026',
+  'year in review': 'Month | 8 Jan 2026 – 7 Jan 2027',
+  'sales by month report': 'Net sales | Month',
   'monthly sales trend': 'Month | 1 Feb 2026 – 7 Jan 2027',
   'How did we do yesterday?': '6 Jan 2027 | 5 Jan 2027',
   'sales this week': '4 – 7 Jan 2027 | 28 – 31 Dec 2026',

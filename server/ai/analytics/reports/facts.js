@@ -23,18 +23,13 @@ function driverOf({ by, named, measures }) {
 /** A brief runs through time, unless its period is too short to show anything that way. */
 function listOf(request) {
   const { by, order, limit, period, measures } = request;
-  // Most groups have no returns, and are not worth a row.
-  if (by)
-    return {
-      by,
-      limit,
-      order:
-        order ?? (measures[0] === 'returns' && !UNITS[by] ? 'most' : undefined),
-    };
-  return {
-    by: daysIn(period) < LEAST_BARS ? driverOf(request) : unitToChart(period),
-    limit,
-  };
+  if (!by) {
+    const isShort = daysIn(period) < LEAST_BARS;
+    return { by: isShort ? driverOf(request) : unitToChart(period), limit };
+  }
+  // Most groups have no returns, and ranking leaves those out.
+  const needsRanking = !order && measures[0] === 'returns' && !UNITS[by];
+  return { by, limit, order: needsRanking ? 'most' : order };
 }
 
 /** Fees and expenses belong to a store as a whole, so only a report on whole stores can allow for them. */

@@ -15,6 +15,8 @@ export function ComingMonths({ forecast: { measure, past, coming, soFar } }) {
   const format = useFormat();
   const figure = useFigure();
   const labelOf = month => format.date(month, 'MMM ’YY');
+  // Two amounts of money do not fit on one line.
+  const rangeBreak = measure === 'units' ? ' ' : '\n';
   const points = [
     ...past.map(({ month, actual }) => ({
       label: labelOf(month),
@@ -48,7 +50,7 @@ export function ComingMonths({ forecast: { measure, past, coming, soFar } }) {
               name={format.date(month, 'MMM YYYY')}
               figures={[
                 figure(measure, expected),
-                `${figure(measure, low)} to\n${figure(measure, high)}`,
+                `${figure(measure, low)} to${rangeBreak}${figure(measure, high)}`,
               ]}
               note={index === 0 && `${figure(measure, soFar)} sold so far`}
             />

@@ -3,7 +3,7 @@ import { YEAR } from './season.js';
 
 const SMOOTHINGS = [0.1, 0.2, 0.3, 0.5, 0.7, 0.9];
 // One good day must not be taken for the rate of a whole month.
-const LEAST_MONTHS = 0.25;
+const LEAST_MONTHS = 0.5;
 
 /**
  * Sales in an average month, by exponential smoothing. A month weighs as much as

@@ -106,7 +106,10 @@ export const PHRASES = [
     `(?:end of )?${UNIT}(?: end| in)?(?= (?:${MARKERS.brief}))`,
     key => ({ type: 'cadence', key }),
   ],
-  [`${UNIT}(?:s| by \\1)?`, key => ({ type: 'dimension', key })],
+  [
+    `(?:by |per )?${UNIT}(?:s| by \\1)?(?! of (?:the )?week)`,
+    key => ({ type: 'dimension', key }),
+  ],
   ...Object.entries(MARKERS).map(([type, pattern]) => [
     pattern,
     () => ({ type }),
