@@ -33,17 +33,19 @@ export const OUTCOMES = {
 
 export const DAYS_A_YEAR = 365.25;
 
-/** A length of time as people say it: "6 weeks", "14 months". */
+/** A length of time as people say it: "6 weeks", "14 months", "2½ years". */
 export function describeDays(days) {
   if (days < 14) return countOf(Math.round(days), 'day');
   if (days < 120) return countOf(Math.round(days / 7), 'week');
   const months = Math.round((12 * days) / DAYS_A_YEAR);
-  return months < 24
-    ? countOf(months, 'month')
-    : countOf(Math.round(months / 6) / 2, 'year');
+  if (months < 24) return countOf(months, 'month');
+  const hasHalf = months < 60 && Math.round(months / 6) % 2 === 1;
+  return hasHalf
+    ? `${Math.floor(months / 12)}½ years`
+    : `${Math.round(days / DAYS_A_YEAR)} years`;
 }
 
-/** A segment's rules as a name: "Best customers, own Laundry, spent ¥5,000 or more". */
+/** A segment's rules as a name: "Best customers, Laundry owners, spent ¥5,000 or more". */
 export function describeSegment(rules, { currency, storeName }) {
   const money = amount => formatMoney(amount, currency, { short: true });
   const phrases = {
@@ -52,8 +54,8 @@ export function describeSegment(rules, { currency, storeName }) {
         ? 'customers slipping away'
         : `${standing} customers`,
     storeId: () => `at ${storeName}`,
-    category: category => `own ${category}`,
-    brand: brand => `own ${brand}`,
+    category: category => `${category} owners`,
+    brand: brand => `${brand} owners`,
     minSpend: least => `spent ${money(least)} or more`,
     maxSpend: most => `spent up to ${money(most)}`,
     boughtWithinMonths: months => `bought within ${countOf(months, 'month')}`,

@@ -1,10 +1,9 @@
 import { groupThousands } from '@nameplate/common/currencies';
 import { describeDays } from '@nameplate/common/insight';
+import { formatPercent } from '@nameplate/common/prose';
 import { NEEDED } from './model/backtest.js';
 
-export const percent = fraction => `${Math.round(100 * fraction)}%`;
-
-function inWords(model, test) {
+function summarise(model, test) {
   if (!model)
     return `There is too little history to predict from, so only the facts are shown. Predictions start at ${NEEDED.customers} customers, ${NEEDED.repeatCustomers} of whom came back, and ${NEEDED.days} days of sales.`;
   if (!test)
@@ -14,11 +13,11 @@ function inWords(model, test) {
     test.expectedBuyers,
     test.actualBuyers,
   ].map(groupThousands);
-  return `We hid your last ${describeDays(test.days)} and predicted them. Of ${customers} customers we expected ${expected} to buy, and ${actual} did. Of the fifth that we rated likeliest, ${percent(test.likeliestRate)} bought, against ${percent(test.othersRate)} of the rest.`;
+  return `As a test, we predicted your last ${describeDays(test.days)} from the sales before them. Of ${customers} customers we expected ${expected} to buy, and ${actual} did. Of the fifth that we rated likeliest, ${formatPercent(test.likeliestRate)} bought, against ${formatPercent(test.othersRate)} of the rest.`;
 }
 
 /** How far a study's predictions can be trusted. */
 export const describeAccuracy = ({ model, accuracy }) => ({
-  summary: inWords(model, accuracy),
+  summary: summarise(model, accuracy),
   test: accuracy,
 });

@@ -2,6 +2,8 @@
 // what a product is, so that a fridge is replaced by a fridge. The first match
 // wins. Years of service are NAHB's (2007) and, for electronics, the Consumer
 // Electronics Association's; kinds that they do not cover have none.
+import { midSentence } from '@nameplate/common/prose';
+
 const APPLIANCES = [
   [
     'compact fridge',
@@ -43,13 +45,25 @@ const APPLIANCES = [
   ['phone', 3, /\b(smart)?phones?\b(?! ?(case|charger|holder))|手机(?!壳|膜)/],
 ].map(([noun, years, pattern]) => ({ noun, years, pattern }));
 
+// Two in one: whoever has a washer-dryer lacks no dryer.
+const SECOND_KINDS = Object.entries({
+  dryer: /washer[ /-]?dryer|洗烘/i,
+  freezer: /fridge[ /-]?freezer/i,
+});
+
+// People do buy a second wall mount, but for a second TV and not as a refill.
+const LASTING_ACCESSORY =
+  /\b(mount|bracket|stand|hose|duct|cable|charger|adapter|remote|case|mouse|keyboard)s?\b|[支挂]架|底座|[水烟]管|线|充电器|遥控|壳|鼠标|键盘/i;
+
+export const mayRunOut = accessory => !LASTING_ACCESSORY.test(accessory.name);
+
 const NAMES_SEVERAL = /\band\b|[&/,、和与]/i;
 
-const namedIn = text =>
+export const applianceNamedIn = text =>
   APPLIANCES.find(({ pattern }) => pattern.test(text.toLowerCase()));
 
 export const applianceInCategory = category =>
-  NAMES_SEVERAL.test(category) ? undefined : namedIn(category);
+  NAMES_SEVERAL.test(category) ? undefined : applianceNamedIn(category);
 
 /**
  * Adds a product's `kind`, which it shares with whatever would take its place, the
@@ -57,19 +71,22 @@ export const applianceInCategory = category =>
  */
 export function withKind(product) {
   const { name, category, isAccessory, ownYears } = product;
-  if (isAccessory) return { kind: null, noun: name, years: null, ...product };
-  const appliance = namedIn(name) ?? applianceInCategory(category);
+  const ownName = midSentence(name);
+  if (isAccessory)
+    return { kind: null, noun: ownName, years: null, ...product };
+  const appliance = applianceNamedIn(name) ?? applianceInCategory(category);
   return {
     kind: appliance?.noun ?? (category || name),
-    noun: appliance?.noun ?? name,
+    secondKind: SECOND_KINDS.find(([, pattern]) => pattern.test(name))?.[0],
+    noun: appliance?.noun ?? ownName,
     years: ownYears ?? appliance?.years ?? null,
     ...product,
   };
 }
 
-/** "a hood" or, for a plain category, "something from Personal care". */
+/** "a hood" or, for a plain category, "something from the Personal care range". */
 export function oneOfKind(kind) {
   if (!APPLIANCES.some(({ noun }) => noun === kind))
-    return `something from ${kind}`;
+    return `something from the ${kind} range`;
   return `${/^[aeiou]/.test(kind) ? 'an' : 'a'} ${kind}`;
 }

@@ -7,6 +7,7 @@ import { latestContacts, refusesContact } from './calls/contacts.js';
 import { suggestFor } from './calls/suggestions.js';
 import { dayOf } from './days.js';
 import { readHistories } from './histories.js';
+import { appliancesOf } from './ownership.js';
 import { readPreferences } from './preferences.js';
 import { profileOf } from './profile.js';
 import { openStudy } from './study/study.js';
@@ -36,9 +37,8 @@ async function examine(context, id) {
     readHistories(context, [id]),
     refusesContact(context, customer),
   ]);
-  const profile = history
-    ? profileOf(history, findings, dayOf(context.today))
-    : NO_PURCHASES;
+  const today = dayOf(context.today);
+  const profile = history ? profileOf(history, findings, today) : NO_PURCHASES;
   const [suggestions] =
     history && !doNotContact ? await suggestFor(context, [profile]) : [[]];
   return {
@@ -50,22 +50,21 @@ async function examine(context, id) {
     },
     findings,
     profile,
+    appliances: history ? appliancesOf(history, today) : [],
     suggestions,
   };
 }
 
 /** What to say to one customer, and what came of earlier calls. */
 export async function readCallSheet(context, id) {
-  const { customer, suggestions } = await examine(context, id);
+  const { customer, appliances, suggestions } = await examine(context, id);
   const contacts = await latestContacts(context, customer);
-  return { customer, suggestions, contacts };
+  return { customer, appliances, suggestions, contacts };
 }
 
 export async function customerInsight(context, id) {
-  const { customer, findings, profile, suggestions } = await examine(
-    context,
-    id,
-  );
+  const { customer, findings, profile, appliances, suggestions } =
+    await examine(context, id);
   const { purchases, spent, prediction } = profile;
   return {
     name: customer.name,
@@ -75,6 +74,7 @@ export async function customerInsight(context, id) {
     purchaseFrequency: profile,
     repeatPurchaseRate: purchases > 0 ? (purchases - 1) / purchases : null,
     ...(await readPreferences(context, sql`${id}`)),
+    appliances,
     prediction,
     accuracy: describeAccuracy(findings),
     suggestions,

@@ -9,7 +9,7 @@ export const shareOf = (part, whole) => (isZero(whole) ? 0 : part / whole);
 /** What some customers kept, by product. `customers` is SQL for their ids. */
 const keptBy = ({ storeIds }, customers) => sql`
   with kept as (
-    select sold.*, p.category, p.brand, p.is_accessory from (
+    select sold.*, p.name, p.category, p.brand, p.is_accessory from (
       select product_id, sum(qty) as qty, sum(revenue) as spent from sales_entries
       where store_id = any(${storeIds}) and party_id in (${customers})
       group by product_id having sum(qty) > 0
@@ -33,7 +33,8 @@ const PRICE_RANGE = jsonRecord(sql`
   ) priced having count(*) > 0`);
 
 const FITTING_ACCESSORIES = jsonList(sql`
-  select accessory_id as id, sum(qty) as units from kept join accessory_fits using (product_id)
+  select accessory_id as id, sum(qty) as units, (array_agg(name order by qty desc, name))[1] as "applianceName"
+  from kept join accessory_fits using (product_id)
   group by 1 order by 2 desc, 1 limit ${MOST_ACCESSORIES}`);
 
 export const readPreferences = (context, customers) =>

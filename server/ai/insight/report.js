@@ -1,10 +1,9 @@
 import { formatMoney } from '@nameplate/common/currencies';
+import { formatPercent, sentences } from '@nameplate/common/prose';
 import { countOf } from '@nameplate/common/text';
 import { atomically } from '../../http/context.js';
 import { asAiCall } from '../allowance.js';
 import { saveReport } from '../saved.js';
-import { percent } from './accuracy.js';
-import { sentences } from './calls/wording.js';
 import { customerInsight } from './customer.js';
 import { insightContent } from './responses.js';
 import { segmentInsight } from './segments/insight.js';
@@ -16,10 +15,11 @@ function summarise(insight, { currency }) {
   const nextStep = insight.campaign ?? insight.suggestions[0];
   return sentences(
     insight.comparison &&
-      `${countOf(insight.comparison.segment.customers, 'customer')}, of whom ${percent(insight.repeatPurchaseRate)} bought again.`,
+      `${countOf(insight.comparison.segment.customers, 'customer')}, of whom ${formatPercent(insight.repeatPurchaseRate)} bought again.`,
     `${countOf(purchases, 'purchase')} for ${formatMoney(insight.spent, currency)}.`,
-    favourite && `${favourite.name} takes ${percent(favourite.share)}.`,
-    nextStep && `${nextStep.title}.`,
+    favourite &&
+      `Top category: ${favourite.name} (${formatPercent(favourite.share)}).`,
+    nextStep && `Next step: ${nextStep.title}.`,
   );
 }
 

@@ -23,6 +23,20 @@ const customer = person.extend({
   doNotContact: boolean,
 });
 
+const appliances = z
+  .array(
+    z.object({
+      productId: string,
+      name: string,
+      boughtOn: string,
+      wear: maybeNumber.describe(
+        'The share of its service life that has passed',
+      ),
+      warrantyUntil: maybeString.describe('Null once it has ended'),
+    }),
+  )
+  .default([]);
+
 const pitch = z.object({
   title: string,
   reason: string,
@@ -106,6 +120,7 @@ export const insightContent = z.object({
   ),
   preferredCategories: preferred,
   preferredBrands: preferred,
+  appliances,
   priceRange: orNull(z.object({ low: money, typical: money, high: money })),
   prediction: orNull(
     z.object({
@@ -167,6 +182,7 @@ export const callList = pageOf(suggestion).extend({
 
 export const callSheet = z.object({
   customer,
+  appliances,
   suggestions: z.array(suggestion),
   contacts: z.array(
     z.object({

@@ -119,10 +119,16 @@ test('a second repair suggests a replacement, but an open job or a poor rating c
     [sale.id, serial, first.id, second.id],
   );
 
+  const withWarranty = warrantyMonths =>
+    shop.patch(`/products/${washer.id}`, { warrantyMonths });
+  await withWarranty(36);
+  assert.deepEqual(await listed(), []);
+  await withWarranty(12);
+
   const installation = await addJob(shop, chen, { type: 'install' });
   assertFields((await shop.list('/ai/calls', { reason: 'service' }))[0], {
     kind: 'service',
-    summary: 'Their installation is still open.',
+    summary: 'Their installation is not finished yet.',
     offer: null,
   });
   const { ratingUrl } = await finish(installation);

@@ -135,7 +135,7 @@ test('an insight is saved, and reopens as it was', async () => {
   assertFields(await shop.get(`/ai/reports/${id}`), {
     kind: 'insight',
     prompt: 'Chen Yu',
-    output: '1 purchase for ¥2,000.00. TV takes 100%.',
+    output: '1 purchase for ¥2,000.00. Top category: TV (100%).',
     createdAt,
     content,
   });

@@ -43,7 +43,7 @@ test('a worn washer is replaced by an available washer in the same price range',
     summary: 'Washer bought 10 years ago.',
     expectedValue: '659.80',
     message:
-      "Hello Chen Yu, it's Mei Lin at Riverside. Your washer is now about 10 years old. The Tidal 10 kg washer is ¥3,299. Shall I hold one for you?",
+      'Hello Chen Yu, it’s Mei Lin at Bright Home Riverside. Your washer is now about 10 years old, so you may be thinking of a new one. The Tidal 10 kg washer is ¥3,299. Shall I hold one for you?',
   });
   assertFields(suggestion.offer, { productId: washer.id, available: 4 });
   assert.deepEqual(
@@ -114,6 +114,27 @@ test('a warranty is mentioned in its last 30 days only', async () => {
   ]);
 });
 
+test('an ending warranty offers only what goes with the unit and is still missing', async () => {
+  const { shop, chen } = await openWithChen();
+  const tv = await shop.stock('Vista TV', '2000', { warrantyMonths: 12 });
+  const fridge = await shop.stock('Fridge', '2000', { qty: 1 });
+  const forTv = { isAccessory: true, qty: 1, fits: [{ productId: tv.id }] };
+  const mount = await shop.stock('Wall mount', '100', forTv);
+  await shop.sellOn(TODAY, await shop.addCustomer('Wu'), [fridge]);
+  await shop.sellOn('2026-01-21', chen, [tv, mount]);
+  assertFields((await shop.suggestionsFor(chen))[0], {
+    kind: 'warranty',
+    offer: null,
+  });
+
+  await shop.stock('HDMI cable, 2 m', '39', forTv);
+  const [{ message }] = await shop.suggestionsFor(chen);
+  assert.match(
+    message,
+    /ends on 21 January.* The HDMI cable \(2 m\) is ¥39\.$/,
+  );
+});
+
 test('an accessory that fits is offered until one is bought or the unit is no longer new', async () => {
   const { shop, chen, kindsFor } = await openWithChen();
   const tv = await shop.stock('Vista TV', '2000');
@@ -136,20 +157,24 @@ test('an accessory that fits is offered until one is bought or the unit is no lo
   assert.deepEqual(await kindsFor(), []);
 });
 
-test("a refill is due after the customer's own interval", async () => {
+test("a refill is due after the customer's own interval, and a wall mount never is", async () => {
   const { shop, chen, kindsFor } = await openWithChen();
   const filter = await shop.stock('Filter', '299', {
     isAccessory: true,
     qty: 5,
   });
-  await shop.sellOn(daysAgo(360), chen, [filter]);
+  const mount = await shop.stock('Wall mount', '999', {
+    isAccessory: true,
+    qty: 5,
+  });
+  await shop.sellOn(daysAgo(360), chen, [filter, mount]);
   assert.deepEqual(await kindsFor(), []);
 
-  await shop.sellOn(daysAgo(180), chen, [filter]);
+  await shop.sellOn(daysAgo(180), chen, [filter, mount]);
   assertFields((await shop.suggestionsFor(chen))[0], {
     kind: 'refill',
     reason:
-      'Last bought Filter 6 months ago. They buy it about every 6 months.',
+      'Filter last bought 6 months ago. They buy it about every 6 months.',
   });
   await shop.sellOn(TODAY, chen, [filter]);
   assert.deepEqual(await kindsFor(), []);
@@ -174,6 +199,50 @@ test('what goes together is learned from at least three other buyers', async () 
     calls.map(call => [call.customer.id, call.summary, call.offer.productId]),
     [[chen.id, 'Bought a hob. 3 of 4 such buyers added a hood.', hood.id]],
   );
+  assert.equal(calls[0].offer.merits, 'A step up in price');
+
+  const thrifty = await shop.addCustomer('Wu');
+  await shop.sellOn(TODAY, thrifty, [await shop.stock('Small hob', '1000')]);
+  assert.deepEqual(await kindsFor(thrifty), []);
+});
+
+test('the buyer of a washer-dryer is offered no dryer', async () => {
+  const { shop, chen, kindsFor } = await openWithChen();
+  const laundry = { category: 'Laundry', qty: 1 };
+  const washer = await shop.stock('Washer', '3000', laundry);
+  const dryer = await shop.stock('Dryer', '3000', laundry);
+  const both = await shop.stock('Washer-dryer', '3000', laundry);
+  for (let others = 0; others < 3; others++)
+    await shop.sellOn(TODAY, await shop.addCustomer(), [washer, dryer]);
+  const wu = await shop.addCustomer('Wu');
+  await shop.sellOn(TODAY, wu, [washer]);
+  await shop.sellOn(TODAY, chen, [both]);
+  assert.deepEqual([await kindsFor(wu), await kindsFor()], [['together'], []]);
+});
+
+test('an insight shows the newest appliance of each kind, with its wear and warranty', async () => {
+  const { shop, chen } = await openWithChen();
+  const washer = await shop.stock('Washer', '3000', { warrantyMonths: 36 });
+  const kettle = await shop.stock('Kettle', '99', { warrantyMonths: 12 });
+  await shop.sellOn('2012-01-07', chen, [washer]);
+  await shop.sellOn('2023-01-07', chen, [washer]);
+  await shop.sellOn('2026-06-01', chen, [kettle]);
+  assert.deepEqual((await shop.insightOn(chen)).appliances, [
+    {
+      productId: washer.id,
+      name: 'Washer',
+      boughtOn: '2023-01-07',
+      wear: 0.4,
+      warrantyUntil: null,
+    },
+    {
+      productId: kettle.id,
+      name: 'Kettle',
+      boughtOn: '2026-06-01',
+      wear: null,
+      warrantyUntil: '2027-06-01',
+    },
+  ]);
 });
 
 test('a regular who misses two rounds is slipping away', async () => {

@@ -4,7 +4,8 @@ import { withKind } from '../appliances.js';
 import { callValue } from '../leads/leads.js';
 import { readCustomers, readSales } from './background.js';
 import { findProducts, toOffer } from './offers.js';
-import { wordConcern, wordLead } from './wording.js';
+import { wordConcern } from './serviceWording.js';
+import { wordLead } from './wording.js';
 
 const MOST_SUGGESTIONS = 4;
 
@@ -27,13 +28,14 @@ function evidenceOf({ line, serial, jobs = [] }, sales) {
 function withOffers(leads, customer, products) {
   const keyOf = product => product.kind ?? product.id;
   const taken = new Set(customer.alreadyChosen.map(withKind).map(keyOf));
+  const productFor = want =>
+    products.get(want).find(product => !taken.has(keyOf(product)));
   return leads.flatMap(lead => {
-    const product = lead.wants
-      .flatMap(want => products.get(want))
-      .find(candidate => !taken.has(keyOf(candidate)));
-    if (!product) return lead.standsAlone ? { lead, offer: null } : [];
-    taken.add(keyOf(product));
-    return { lead, offer: toOffer(product, customer.storeId) };
+    const want = lead.wants.find(productFor);
+    if (!want) return lead.standsAlone ? { lead, offer: null } : [];
+    const offer = toOffer(productFor(want), customer.storeId);
+    taken.add(keyOf(offer));
+    return { lead, want, offer };
   });
 }
 
@@ -71,14 +73,14 @@ export async function suggestFor(context, profiles) {
   return profiles.map(({ history, leads, prediction }) => {
     const customer = customers.get(history.id);
     const offers = withOffers(leads, customer, products)
-      .map(({ lead, offer }) => ({
+      .map(({ lead, want, offer }) => ({
         kind: lead.kind,
         customer,
         evidence: evidenceOf(lead, sales),
         expectedValue: toAmount(
           callValue(lead.kind, offer?.price ?? 0, prediction),
         ),
-        ...wordLead(context, customer, lead, offer),
+        ...wordLead(context, customer, { lead, want, offer }),
       }))
       .sort(byExpectedValue);
     return customer.concern

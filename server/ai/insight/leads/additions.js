@@ -1,7 +1,8 @@
 // Leads for what goes with, or into, what a customer owns.
+import { mayRunOut } from '../appliances.js';
 import { accessoriesByProduct } from '../histories.js';
 import { gapOf, purchasesOf } from '../purchases.js';
-import { accessoryFor, firstOfKind } from './wants.js';
+import { accessoryFor, followOnsFor } from './wants.js';
 
 const ACCESSORY_WITHIN_DAYS = 90;
 const FOLLOW_ON_WITHIN_DAYS = 183;
@@ -22,16 +23,17 @@ export function findMissingAccessories(customer, add) {
       accessoryIds.includes(sold.productId),
     );
     if (accessoryIds.length > 0 && !hasOne)
-      add({ kind: 'accessory', line, wants: [accessoryFor(line)] });
+      add({ kind: 'accessory', line, wants: [accessoryFor(customer, line)] });
   }
 }
 
 /** Due by the customer's own interval or, after a single purchase, by that of others. */
 export function findDueRefills({ lines, habits, today }, add) {
   for (const [productId, bought] of accessoriesByProduct(lines)) {
+    const line = bought.at(-1);
+    if (!mayRunOut(line.product)) continue;
     const ownGap = gapOf(purchasesOf(bought));
     const gap = ownGap ?? habits.refillGaps[productId];
-    const line = bought.at(-1);
     const age = today - line.deliveryDay;
     const isDue =
       gap >= SHORTEST_REFILL_DAYS &&
@@ -44,13 +46,8 @@ export function findDueRefills({ lines, habits, today }, add) {
 }
 
 export function findFollowOns(customer, add) {
-  const { habits, owned } = customer;
-  const habitOf = kind => habits.kinds.find(habit => habit.kind === kind);
   for (const line of boughtWithin(FOLLOW_ON_WITHIN_DAYS, customer)) {
-    const { buyers, followOns = [] } = habitOf(line.product.kind) ?? {};
-    for (const followOn of followOns.filter(({ kind }) => !owned.has(kind))) {
-      const wants = [firstOfKind(customer, habitOf(followOn.kind))];
-      add({ kind: 'together', buyers, followOn, line, wants });
-    }
+    for (const want of followOnsFor(customer, line))
+      add({ kind: 'together', line, wants: [want] });
   }
 }

@@ -1,10 +1,9 @@
 // Leads from the age and health of what a customer owns.
-import { addMonths } from '@nameplate/common/dates';
 import { DAYS_A_YEAR } from '@nameplate/common/insight';
-import { LRUCache } from 'lru-cache';
-import { dateOf, dayOf } from '../days.js';
+import { dateOf } from '../days.js';
 import { isAppliance } from '../histories.js';
-import { accessoryFor, anotherLike, popularAndMissing } from './wants.js';
+import { warrantyDaysLeft, wearOf } from '../ownership.js';
+import { accessoryFor, anotherLike, followOnsFor } from './wants.js';
 
 const REPLACE_AT_SHARE_OF_LIFE = 0.9;
 const UPGRADE_AT_SHARE_OF_LIFE = 0.6;
@@ -15,9 +14,7 @@ export function findAged({ owned, today }, add) {
   for (const ofKind of owned.values()) {
     const line = ofKind.at(-1);
     const age = today - line.deliveryDay;
-    const worn = line.product.years
-      ? age / DAYS_A_YEAR / line.product.years
-      : 0;
+    const worn = wearOf(line, today);
     if (worn < UPGRADE_AT_SHARE_OF_LIFE) continue;
     const isDue = worn >= REPLACE_AT_SHARE_OF_LIFE;
     const wants = [{ ...anotherLike(line), needsSubsidy: !isDue }];
@@ -31,6 +28,8 @@ export function findOftenRepaired({ lines, repairs, owned, today }, add) {
       sold => sold.saleId === saleId && sold.productId === productId,
     );
     if (!line || !isAppliance(line)) continue;
+    // Under warranty, it is for the maker to replace.
+    if (warrantyDaysLeft(line, today) !== null) continue;
     const newest = owned.get(line.product.kind).at(-1);
     const wasReplaced =
       newest.saleId !== saleId && today - newest.deliveryDay < 2 * DAYS_A_YEAR;
@@ -39,29 +38,14 @@ export function findOftenRepaired({ lines, repairs, owned, today }, add) {
   }
 }
 
-// Calendar arithmetic is slow, and a refit asks the same few thousand sums of it.
-const warrantyEnds = new LRUCache({
-  max: 20_000,
-  memoMethod: (_key, _stale, { context: { deliveryDay, product } }) =>
-    dayOf(addMonths(dateOf(deliveryDay), product.warrantyMonths)),
-});
-
-const warrantyEndOf = line =>
-  warrantyEnds.memo(`${line.deliveryDay}+${line.product.warrantyMonths}`, {
-    context: line,
-  });
-
 export function findEndingWarranty(customer, add) {
-  const isNear = day =>
-    day >= customer.today && day <= customer.today + WARRANTY_NOTICE_DAYS;
-  const line = customer.lines.find(
-    sold =>
-      isAppliance(sold) &&
-      sold.product.warrantyMonths > 0 &&
-      isNear(warrantyEndOf(sold)),
+  const { lines, today } = customer;
+  const daysLeft = line => warrantyDaysLeft(line, today) ?? Infinity;
+  const line = lines.find(
+    sold => isAppliance(sold) && daysLeft(sold) <= WARRANTY_NOTICE_DAYS,
   );
   if (!line) return;
-  const endsOn = dateOf(warrantyEndOf(line));
-  const wants = [accessoryFor(line), ...popularAndMissing(customer)];
+  const endsOn = dateOf(today + daysLeft(line));
+  const wants = [accessoryFor(customer, line), ...followOnsFor(customer, line)];
   add({ kind: 'warranty', endsOn, line, wants, standsAlone: true });
 }

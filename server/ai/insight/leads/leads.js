@@ -16,8 +16,8 @@ const FINDERS = [
   findDueRefills,
   findMissingAccessories,
   findFollowOns,
-  findSlipping,
   findEndingWarranty,
+  findSlipping,
 ];
 
 // The share of such calls taken to end in a sale. These are assumptions, and only set the order.
@@ -27,9 +27,9 @@ const TAKE_UP = {
   upgrade: 0.1,
   refill: 0.5,
   accessory: 0.25,
-  together: 0.15,
-  slipping_away: 0.15,
-  warranty: 0.08,
+  together: 0.06,
+  slipping_away: 0.1,
+  warranty: 0.1,
 };
 
 export function findLeads(

@@ -1,7 +1,8 @@
 import { sort } from 'd3-array';
+import { isAppliance } from '../histories.js';
 import { gapOf, purchasesOf } from '../purchases.js';
 import { hasHabit } from '../standing.js';
-import { anotherLike, popularAndMissing } from './wants.js';
+import { anotherLike, followOnsFor, popularAndMissing } from './wants.js';
 
 const MOST_STAPLES = 2;
 
@@ -10,17 +11,22 @@ const staplesOf = ({ owned }) =>
   sort(owned.values(), ofKind => -ofKind.length)
     .slice(0, MOST_STAPLES)
     .filter(ofKind => hasHabit(purchasesOf(ofKind)))
-    .map(ofKind => anotherLike(ofKind.at(-1)));
+    .map(ofKind => ({ ...anotherLike(ofKind.at(-1)), isStaple: true }));
 
 export function findSlipping(customer, add) {
   const { standing, purchases, lines, today } = customer;
   if (standing !== 'slipping_away') return;
+  const line = lines.findLast(isAppliance) ?? lines.at(-1);
   add({
     kind: 'slipping_away',
     gap: hasHabit(purchases) ? gapOf(purchases) : null,
     age: today - purchases.at(-1).day,
-    line: lines.at(-1),
-    wants: [...staplesOf(customer), ...popularAndMissing(customer)],
+    line,
+    wants: [
+      ...staplesOf(customer),
+      ...followOnsFor(customer, line),
+      ...popularAndMissing(customer),
+    ],
     standsAlone: true,
   });
 }

@@ -1,6 +1,6 @@
 // A want describes a product to offer: one of some `productIds`, or one of a `kind`
 // and `category` priced from `low` to `high`. It is best near `price` and of `brand`.
-import { median } from 'd3-array';
+import { max, median } from 'd3-array';
 import { unitPriceOf } from '../histories.js';
 
 const PRICE_RANGE = { low: 0.6, high: 1.5 };
@@ -21,8 +21,11 @@ export const anotherLike = line => ({
   ...around(unitPriceOf(line) || line.product.price),
 });
 
-export const accessoryFor = ({ product }) => ({
-  productIds: product.accessoryIds,
+/** One that fits the line's product, and that the customer has not bought. */
+export const accessoryFor = ({ lines }, { product }) => ({
+  productIds: product.accessoryIds.filter(
+    id => !lines.some(sold => sold.productId === id),
+  ),
   price: product.price * ACCESSORY_SHARE_OF_PRICE,
 });
 
@@ -33,15 +36,35 @@ const priceLevelOf = ({ owned, habits }) =>
     ({ kind, price }) => unitPriceOf(owned.get(kind).at(-1)) / price,
   ) || 1;
 
-export const firstOfKind = (customer, { kind, category, price }) => ({
+/** A dear kettle is no sign of a budget for a dear fridge, so their dearest purchase is a ceiling. */
+const firstOfKind = (customer, { kind, category, price }) => ({
   kind,
   category,
   brand: customer.lines.at(-1).product.brand,
-  ...around(price * priceLevelOf(customer)),
+  ...around(
+    Math.min(price * priceLevelOf(customer), max(customer.lines, unitPriceOf)),
+  ),
 });
+
+const lacks = ({ owned, lines }, kind) =>
+  !owned.has(kind) && !lines.some(({ product }) => product.secondKind === kind);
+
+/** The kinds that the customer lacks, and that `followers` of the line's `buyers` went on to buy. */
+export function followOnsFor(customer, { product }) {
+  const habitOf = kind =>
+    customer.habits.kinds.find(habit => habit.kind === kind);
+  const { buyers, followOns = [] } = habitOf(product.kind) ?? {};
+  return followOns
+    .filter(({ kind }) => lacks(customer, kind))
+    .map(followOn => ({
+      ...firstOfKind(customer, habitOf(followOn.kind)),
+      buyers,
+      followers: followOn.buyers,
+    }));
+}
 
 export const popularAndMissing = customer =>
   customer.habits.kinds
-    .filter(({ kind }) => !customer.owned.has(kind))
+    .filter(({ kind }) => lacks(customer, kind))
     .slice(0, MOST_NEW_KINDS)
     .map(kind => firstOfKind(customer, kind));
