@@ -46,7 +46,10 @@ export function instantAt(dateOrLocalTime, timeZone) {
   const correct = guess =>
     guess.add(wanted.diff(calendar(localTime(guess, timeZone))));
   // The second pass settles a guess that fell across a change of clocks.
-  return correct(correct(wanted)).toISOString();
+  const settled = correct(correct(wanted));
+  // A time that the clocks skip never settles, and stands for the later guess.
+  const other = correct(settled);
+  return (other.isAfter(settled) ? other : settled).toISOString();
 }
 
 export const toDate = day => day.format('YYYY-MM-DD');

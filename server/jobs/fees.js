@@ -24,11 +24,11 @@ export function bookFee(context, job, { isReversal = false } = {}) {
 export async function reverseFee(context, job) {
   const { db } = context;
   await lockParties(db, [job.customerId]);
-  const receipt = await findMoneyAgainst(db, job);
-  if (receipt) {
+  const payment = await findMoneyAgainst(db, job);
+  if (payment) {
     throw conflict(
       'receipt_stands',
-      `${receipt.number} is set against this fee. Reverse that first.`,
+      `${payment.number} is set against this fee. Undo that first.`,
     );
   }
   await bookFee(context, job, { isReversal: true });

@@ -5,14 +5,16 @@ import { conflict } from '../http/refusals.js';
 import { bookFee, reverseFee } from './fees.js';
 import { checkSale, findCustomer } from './references.js';
 import { checkTechnician } from './technicians.js';
-import { guardedUnit, insertJob, updateJob } from './write.js';
+import { lockSoldUnit } from './units.js';
+import { checkUnit, insertJob, updateJob } from './write.js';
 
 const FIXED_ONCE_STARTED = ['type', 'customerId', 'serial'];
 
 export async function createJob(context, form) {
   await checkActive(context, [form.storeId]);
   const { phone, address } = await findCustomer(context, form);
-  const unit = await guardedUnit(context, form);
+  const unit = await lockSoldUnit(context, form.serial);
+  checkUnit(context, form, unit);
   if (form.saleId) await checkSale(context, form);
   return insertJob(context, { phone, address, ...form }, unit);
 }

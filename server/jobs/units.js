@@ -10,15 +10,20 @@ import { lockUnits, withSerials, writeUnits } from '../serials/units.js';
 
 const AT_SERIAL = { field: 'serial' };
 
+export async function lockUnit(context, serial) {
+  const units = serial ? await lockUnits(context, withSerials([serial])) : [];
+  return units.find(unit => unit.serialKey === codeKey(serial));
+}
+
 /** Nothing for a serial that we never sold, which a job keeps only as text. */
 export async function lockSoldUnit(context, serial) {
-  const units = serial ? await lockUnits(context, withSerials([serial])) : [];
-  return units.find(unit => unit.serialKey === codeKey(serial) && unit.saleId);
+  const unit = await lockUnit(context, serial);
+  return unit?.saleId ? unit : null;
 }
 
 /** Why this store may not repair the unit for this customer. As for a return, the store comes first. */
 export function objectionTo(job, unit, { crossStoreReturns }) {
-  if (!unit || job.type !== 'repair') return null;
+  if (!unit?.saleId || job.type !== 'repair') return null;
   if (unit.storeId !== job.storeId && !crossStoreReturns)
     return soldByAnotherStore(AT_SERIAL);
   if (unit.customerId !== job.customerId)
@@ -34,6 +39,12 @@ const holdsUnit = job =>
 function statusAfter(unit, before, after) {
   if (holdsUnit(before) === holdsUnit(after)) return unit.status;
   if (holdsUnit(before)) return 'sold';
+  if (!unit.saleId) {
+    throw conflict(
+      'unit_returned',
+      `${unit.serial} is no longer the customer's. Cancel or complete this job.`,
+    );
+  }
   if (unit.status === 'in_repair') {
     throw conflict(
       'already_in_repair',

@@ -4,7 +4,7 @@ import { nextNumber } from '../db/numbering.js';
 import { assignments, sql, valuesOf } from '../db/sql.js';
 import { conflict, forbidden, found } from '../http/refusals.js';
 import { JOB_FIELDS } from './queries.js';
-import { lockSoldUnit, objectionTo, recordOnUnit } from './units.js';
+import { lockSoldUnit, lockUnit, objectionTo, recordOnUnit } from './units.js';
 
 export const ratedAlready = () =>
   conflict('read_only', 'This job has been rated, so it can no longer change.');
@@ -29,12 +29,9 @@ export async function lockJob({ db, user }, id, step) {
   return job;
 }
 
-/** The unit that the job names, locked, or a refusal if the job may not have it. */
-export async function guardedUnit(context, job) {
-  const unit = await lockSoldUnit(context, job.serial);
-  const objection = objectionTo(job, unit, context.company);
+export function checkUnit({ company }, job, unit) {
+  const objection = objectionTo(job, unit, company);
   if (objection) throw objection;
-  return unit;
 }
 
 function derivedFields({ number, customerId, phone, serial, appliance }, unit) {
@@ -76,14 +73,20 @@ export async function insertJob(context, fields, unit) {
   return stored.id;
 }
 
+/** A job keeps its unit, even one that has been returned, until its serial is changed. */
+function lockUnitOf(context, before, { serial }, isPastGuard) {
+  if (before.serialUnitId && serial === before.serial)
+    return lockUnit(context, serial);
+  return isPastGuard ? null : lockSoldUnit(context, serial);
+}
+
 export async function updateJob(context, before, change) {
   const job = { ...before, ...change };
   // A job that the guard refuses can be cancelled, and work that has begun can be finished.
   const isPastGuard =
     job.status === 'cancelled' || before.status === 'in_progress';
-  const unit = await (isPastGuard
-    ? lockSoldUnit(context, job.serialUnitId && job.serial)
-    : guardedUnit(context, job));
+  const unit = await lockUnitOf(context, before, job, isPastGuard);
+  if (!isPastGuard) checkUnit(context, job, unit);
   const stored = await context.db.row(sql`
     update service_jobs set ${assignments({ ...change, ...derivedFields(job, unit) })}
     where id = ${job.id} returning *`);

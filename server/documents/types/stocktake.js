@@ -1,14 +1,8 @@
 import { indexBy } from '@nameplate/common/lists';
 import { ZERO, portion, subtract, sum, times } from '@nameplate/common/money';
-import { codeKey } from '@nameplate/common/text';
 import { conflict } from '../../http/refusals.js';
-import { wasTakenApart } from '../../serials/UnitChanges.js';
-import {
-  placeOf,
-  remarkOnUnit,
-  requireSerialCount,
-  situationOf,
-} from './goods.js';
+import { compareSerials } from './countedSerials.js';
+import { placeOf, requireSerialCount } from './goods.js';
 import { release, unitsReservedBy } from './reservations.js';
 
 const countAgain = line =>
@@ -29,70 +23,6 @@ function compareQuantities({ effects, document }, line, bookQty) {
     gained: Math.max(line.qty - bookQty, 0),
     heldLost: Math.max(held - (qty - lost), 0),
     flags: [],
-  };
-}
-
-/** A bundle that was taken apart is on the books as its parts, so its old label brings nothing in. */
-const canComeIn = (unit, { productId }) =>
-  !unit ||
-  unit.isVoid ||
-  (unit.productId === productId &&
-    unit.status === 'scrapped' &&
-    !wasTakenApart(unit));
-
-function flagOf(unit, line, document) {
-  const situation =
-    unit.productId === line.productId
-      ? situationOf(unit, document)
-      : 'is booked as another product';
-  return { serial: unit.serial, ...remarkOnUnit(unit, situation) };
-}
-
-function compareSerials({ effects, document }, line) {
-  const { units } = effects;
-  const isHere = unit =>
-    unit.warehouseId === document.warehouseId && !unit.parentId;
-  const hasMovedSince = unit =>
-    unit.movedAt > line.countedAt && unit.lastDocumentId !== document.id;
-
-  const counted = new Set(line.serials.map(codeKey));
-  const missing = units
-    .looseOf(line.productId)
-    .filter(
-      unit =>
-        isHere(unit) && !hasMovedSince(unit) && !counted.has(unit.serialKey),
-    );
-  for (const unit of missing) {
-    units.change(unit, 'missing', {
-      status: 'scrapped',
-      warehouseId: null,
-      reservationId: null,
-    });
-  }
-
-  const isExpected = unit =>
-    unit?.productId === line.productId &&
-    !unit.isVoid &&
-    (isHere(unit) || hasMovedSince(unit));
-  const found = [];
-  const flags = [];
-  for (const serial of line.serials) {
-    const unit = units.find(serial);
-    if (isExpected(unit)) continue;
-    if (canComeIn(unit, line))
-      found.push(
-        units.receive(serial, 'found', line.productId, document.warehouse),
-      );
-    else flags.push(flagOf(unit, line, document));
-  }
-
-  return {
-    lost: missing.length,
-    gained: found.length,
-    heldLost: missing.filter(unit => unit.status === 'returned').length,
-    missing: missing.map(unit => unit.serial),
-    found: found.map(unit => unit.serial),
-    flags,
   };
 }
 

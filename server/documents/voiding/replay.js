@@ -13,14 +13,22 @@ function voidedArrivals(movements) {
 
 /**
  * What a level would be worth now had a document's goods never arrived. Its
- * `recent` movements are run again without them: goods leave at the average of
- * that time, and any that came back do so at the cost they would have left with.
+ * `recent` movements are run again without them: goods leave or are found at the
+ * average of that time, and come back at the cost that they would have left with.
  */
 export function valueWithout(level, documentId, recent) {
   const undone = new Set([documentId, ...voidedArrivals(recent)]);
   let qty = level.qty - totalOf(recent, 'qty');
   let value = subtract(level.value, sumOf(recent, 'value'));
   const departures = new Map();
+
+  /** A quantity and a value, whose ratio is the unit cost of an arrival. */
+  function basisOf(arrival) {
+    if (arrival.isFound && qty > 0) return { qty, value };
+    return (
+      (arrival.leftWithId && departures.get(arrival.leftWithId)) ?? arrival
+    );
+  }
 
   for (const movement of recent.filter(
     other => !undone.has(other.documentId),
@@ -31,9 +39,7 @@ export function valueWithout(level, documentId, recent) {
       value =
         after > 0 ? subtract(value, portion(value, -movement.qty, qty)) : ZERO;
     } else if (after > 0) {
-      const basis =
-        (movement.leftWithId && departures.get(movement.leftWithId)) ??
-        movement;
+      const basis = basisOf(movement);
       // Without the arrival, some of these would have gone to cover earlier sales.
       value = add(
         value,

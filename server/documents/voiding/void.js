@@ -15,7 +15,8 @@ import { reversalEffects } from './reversal.js';
 const readRecentMovements = (db, id) =>
   db.rows(sql`
     select m.product_id, m.warehouse_id, m.document_id, m.kind, m.qty, m.value,
-      case m.kind when 'void' then d.id else d.source_document_id end as left_with_id
+      case m.kind when 'void' then d.id else d.source_document_id end as left_with_id,
+      m.kind = 'stocktake' and not d.is_opening as is_found
     from (
       select product_id, warehouse_id, min(id) as id from stock_movements
       where document_id = ${id} group by 1, 2 having sum(qty) > 0) own

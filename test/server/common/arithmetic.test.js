@@ -67,3 +67,11 @@ test('local times convert both ways, also across a change of clocks', () => {
     '2027-01-08T00:00',
   );
 });
+
+test('a day whose midnight is skipped starts at one o’clock', () => {
+  for (const [date, zone] of [
+    ['2023-09-03', 'America/Santiago'],
+    ['2023-04-28', 'Africa/Cairo'],
+  ])
+    assert.equal(localTime(instantAt(date, zone), zone), `${date}T01:00`);
+});

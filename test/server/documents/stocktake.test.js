@@ -133,6 +133,7 @@ test('a reservation that a count cannot cover is released and flagged', async ()
     lines.flatMap(({ outcome }) => outcome.flags.map(flag => flag.message)),
     [
       `Released 3 that had been reserved, on ${newer.number}.`,
+      `A1 (Vista TV) is missing and was reserved, on ${older.number}.`,
       `Released 1 that had been reserved, on ${older.number}.`,
     ],
   );

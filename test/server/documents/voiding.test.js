@@ -91,6 +91,13 @@ test('so it does when goods sold at the wrong average have come back', async () 
   assert.equal(await stockDifferenceOf(server, shop), '0.00');
 });
 
+test('so it does when a count has found more at the wrong average', async () => {
+  const { shop, kettle, mistake } = await shopWithMistakenPurchase();
+  await shop.postDocument('stocktake', [line(kettle, 12)]);
+  await shop.voidDocument(mistake);
+  assertFields(await shop.stockOf(kettle), { qty: 11, value: '1100.00' });
+});
+
 test('so it does for two mistakes, voided in either order', async () => {
   for (const order of [
     [0, 1],

@@ -120,6 +120,18 @@ test('a serial that we never sold is kept as text, and no unit is touched', asyn
   assert.equal((await shop.trace('A2')).status, 'in_stock');
 });
 
+test('a job stays in the trace of a unit that is returned before the work starts', async () => {
+  const { shop, chen, tv, sale } = await shopThatSoldA1();
+  const job = await schedule(shop, await addJob(shop, chen, { serial: 'A1' }));
+  await shop.follow(sale, 'sale_return', [line(tv, ['A1'], { faulty: true })]);
+  await assert.rejects(takeStep(shop, job, 'start'), { code: 'unit_returned' });
+  await takeStep(shop, job, 'complete', { fee: '0', outcome: 'Taken back' });
+
+  const { status, events } = await shop.trace('A1');
+  assert.equal(status, 'returned');
+  assertFields(events.at(-1), { jobId: job.id, note: 'Taken back' });
+});
+
 test('an installation leaves its unit sold, and a job taken off a unit leaves its trace', async () => {
   const { shop, chen, sale } = await shopThatSoldA1();
   const install = await addJob(shop, chen, {
