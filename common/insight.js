@@ -33,6 +33,9 @@ export const OUTCOMES = {
 
 export const DAYS_A_YEAR = 365.25;
 
+/** The share of its service life from which an appliance is due for replacement. */
+export const WORN_OUT = 0.9;
+
 /** A length of time as people say it: "6 weeks", "14 months", "2½ years". */
 export function describeDays(days) {
   if (days < 14) return countOf(Math.round(days), 'day');

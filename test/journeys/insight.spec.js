@@ -38,7 +38,7 @@ test('from Home to a suggestion to a posted sale', async ({ phone }) => {
   await phone.tap('Outcome');
   await phone.tap('Not interested', 'radio');
   await leaveSheet(phone, 'Save outcome');
-  await phone.see('Reached');
+  await phone.see('0 of 1 bought within 30 days');
   await phone.seeNo(/^Sun Hao/);
 
   await phone.tap(/^Zhou Lan/);
@@ -74,6 +74,11 @@ test('a segment is built and analysed, and the 21st free call leads to Pro', asy
   await phone.see('The share of customers with two purchases or more.');
   await leaveSheet(phone, 'Close');
 
+  await phone.tap(/^Service life/);
+  await phone.fill('Kitchen', '12');
+  await phone.tap('Save');
+  await phone.see('Service life saved');
+
   await phone.tap(/^Build a segment/);
   await phone.fill('At least', '3000');
   await phone.fill('Name', 'Whole kitchens');
@@ -95,5 +100,5 @@ test('a segment is built and analysed, and the 21st free call leads to Pro', asy
   await phone.tap('Saved insights');
   await phone.tap(/^Whole kitchens/);
   await phone.see(/^Saved by Mei Lin/);
-  await phone.see('Prefers');
+  await phone.see('Preferred categories');
 });

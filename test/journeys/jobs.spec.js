@@ -36,7 +36,7 @@ test('a repair goes from an online request, through a visit with a photo, to a r
   await customer.see('We have your request');
 
   await manager.tap(/^Repair · Television/);
-  await manager.see('Under warranty');
+  await manager.see(/^Until \d/);
   await manager.see(FAULT);
   await manager.tap('Schedule');
   await manager.tap(/^Time:/);
@@ -46,6 +46,10 @@ test('a repair goes from an online request, through a visit with a photo, to a r
   await manager.see('14:30–15:30');
 
   await technician.tap(/^Open jobs/);
+  await technician.tap('Day view');
+  await technician.tap('Previous day');
+  await technician.see('No visits on this day');
+  await technician.tap('Back');
   await technician.tap('My jobs', 'checkbox');
   await technician.tap(/^Repair · Television/);
   await technician.tap('Start');
@@ -95,7 +99,7 @@ test('an installation is booked from its sale, edited, cancelled, reopened and s
   await phone.tap('Save');
 
   await phone.tap('Edit job');
-  await phone.fill('What is wanted', 'On the bedroom wall');
+  await phone.fill('Instructions', 'On the bedroom wall');
   await phone.tap('Save');
   await phone.tap('Cancel this job');
   await phone.fill('Reason', 'Moving house');

@@ -53,7 +53,7 @@ test('an order is pasted, spoken and photographed into one sale', async ({
   await phone.tap('AI order');
   await phone.tap('Photo', 'tab');
   const choosing = phone.page.waitForEvent('filechooser');
-  await phone.tap('Upload a photo');
+  await phone.tap('Choose photo');
   const buffer = await orderPhoto([
     'Order for Maria',
     '3 x Vista 65 TV',
@@ -82,7 +82,7 @@ test('a denied microphone or camera leads to the paste tab', async ({
   await phone.tap('AI order');
   for (const [tab, button, permission] of [
     ['Voice', 'Start listening', 'microphone'],
-    ['Photo', 'Take a photo', 'camera'],
+    ['Photo', 'Take photo', 'camera'],
   ]) {
     await phone.tap(tab, 'tab');
     await phone.tap(button);

@@ -4,6 +4,13 @@ import http from 'node:http';
 
 const agent = new http.Agent({ keepAlive: true });
 
+/** The body that uploads a photo. */
+export function photoForm(bytes) {
+  const form = new FormData();
+  form.append('photo', new Blob([bytes]), 'photo.jpg');
+  return form;
+}
+
 async function encode(body) {
   if (body === undefined) return {};
   if (!(body instanceof FormData))

@@ -23,9 +23,3 @@ export async function orderPhoto(lines, angle = 0) {
     .toBuffer();
   return sharp(note).rotate(angle, { background }).jpeg().toBuffer();
 }
-
-export function photoForm(bytes) {
-  const form = new FormData();
-  form.append('photo', new Blob([bytes]), 'photo.jpg');
-  return form;
-}

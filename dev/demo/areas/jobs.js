@@ -1,6 +1,7 @@
 // Installations and repairs: a year of finished ones, and a few in each open status.
 import { addDays, instantAt } from '@nameplate/common/dates';
 import sharp from 'sharp';
+import { photoForm } from '../../../test/support/client.js';
 import { takeStep, visit } from '../../../test/support/jobs.js';
 import { TIME_ZONE } from '../people.js';
 import { sellAppliance } from '../trade.js';
@@ -31,11 +32,7 @@ async function photographPlate(technician, { id, serial }) {
     <rect x="130" y="150" width="540" height="300" rx="20" fill="#ECEFF2"/>
     <path d="M170 270h460" stroke="#111827" stroke-width="130" stroke-dasharray="8 6 16 6 4 10 12 4"/>
     <text x="170" y="400" font-family="monospace" font-size="40">${serial}</text></svg>`;
-  const form = new FormData();
-  form.append(
-    'photo',
-    new Blob([await sharp(Buffer.from(plate)).jpeg().toBuffer()]),
-  );
+  const form = photoForm(await sharp(Buffer.from(plate)).jpeg().toBuffer());
   await technician.post(`/photos?jobId=${id}`, form);
 }
 

@@ -2,18 +2,16 @@
 // A line with a blank that no fact fills is never used, so nothing is made up.
 import { createHash } from 'node:crypto';
 import { unique } from '@nameplate/common/lists';
+import {
+  dotted,
+  paragraphs,
+  sentences,
+  stacked,
+} from '@nameplate/common/prose';
 import { capitalise } from '@nameplate/common/text';
 import { VOICES } from './voices/index.js';
 
 const BLANK = /\{(\w+)\}/g;
-
-const joinWith =
-  separator =>
-  (...parts) =>
-    parts.filter(Boolean).join(separator);
-const sentences = joinWith(' ');
-const lines = joinWith('\n');
-const paragraphs = joinWith('\n\n');
 
 /** Each product and day starts elsewhere in a list, and each take moves on by one. */
 function chooserFor(facts, take) {
@@ -54,9 +52,9 @@ function post({ facts, theme, voice, say }) {
       facts.hasSubsidy && say(voice.subsidies),
     ),
     say(voice.extras),
-    lines(
+    stacked(
       sentences(facts.isInStock && say(voice.inStock), say(voice.invitations)),
-      joinWith(' · ')(facts.address, facts.phone),
+      dotted(facts.address, facts.phone),
     ),
     sentences(
       ...unique([facts.brand, facts.category, facts.company].map(hashtagOf)),
@@ -66,10 +64,10 @@ function post({ facts, theme, voice, say }) {
 
 function script({ facts, theme, voice, say }) {
   const step = (title, ...said) =>
-    sentences(...said) && lines(title, `“${sentences(...said)}”`);
+    sentences(...said) && stacked(title, `“${sentences(...said)}”`);
   return paragraphs(
     step('WELCOME', say(voice.greetings)),
-    lines('ASK', ...theme.questions.map(question => `• ${question}`)),
+    stacked('ASK', ...theme.questions.map(question => `• ${question}`)),
     step(
       'SHOW',
       say(voice.showings),

@@ -1,5 +1,6 @@
 import { formatMoney } from '@nameplate/common/currencies';
 import { isPositive } from '@nameplate/common/money';
+import { midSentence, shopName } from '@nameplate/common/prose';
 import { sql } from '../../db/sql.js';
 import { seasonOf } from './seasons.js';
 import { themeOf } from './themes/index.js';
@@ -17,7 +18,7 @@ async function namesOf({ db }, links) {
   const products = await db.rows(sql`
     select name from products where id = any(${links.map(link => link.productId)}) and status = 'active'
     order by price desc, name limit 2`);
-  return products.map(({ name }) => name).join(' and the ');
+  return products.map(({ name }) => midSentence(name));
 }
 
 /** All that a text may state. A fact that does not hold is falsy. */
@@ -32,12 +33,11 @@ export async function readFacts(context, product) {
         )
       : {},
   ]);
-  const isBranch = store.name && !store.name.includes(company.name);
   return {
     today,
     theme: themeOf(product),
     season: seasonOf(today, company.timeZone),
-    name: product.name,
+    name: midSentence(product.name),
     brand: product.brand,
     category: product.category,
     price:
@@ -46,12 +46,11 @@ export async function readFacts(context, product) {
     warranty: warrantyOf(product.warrantyMonths),
     hasSubsidy: product.subsidyEligible,
     isInStock: product.available > 0,
-    accessories,
-    fits,
+    accessories: accessories.join(' and the '),
+    fits: fits.join(' and the '),
+    fitsEither: fits.join(' or the '),
     company: company.name,
-    shop: isBranch
-      ? `${company.name} ${store.name}`
-      : (store.name ?? company.name),
+    shop: shopName(company.name, store.name),
     address: store.address,
     phone: store.phone,
     seller: user.name,

@@ -1,5 +1,6 @@
 import { entryTitle } from '@nameplate/common/accounts';
 import { isPositive } from '@nameplate/common/money';
+import { dotted } from '@nameplate/common/prose';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
@@ -8,14 +9,12 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../utils/useFormat';
 import { useCauseLink } from './causes';
 
-const joined = (...parts) => parts.filter(Boolean).join(' · ');
-
 function Entry({ entry, isDebt }) {
   const { date, amount, balance, cause, detail } = entry;
   const format = useFormat();
   const linkTo = useCauseLink();
   const isGain = isPositive(amount) && !isDebt;
-  const about = joined(!isDebt && cause?.name, detail);
+  const about = dotted(!isDebt && cause?.name, detail);
   return (
     <Card onPress={linkTo(cause)}>
       <Column gap="xs">
@@ -31,7 +30,9 @@ function Entry({ entry, isDebt }) {
         </Row>
         {Boolean(about) && <Text>{about}</Text>}
         <Row>
-          <Text variant="caption">{cause?.number ?? 'At another store'}</Text>
+          <Text variant="caption">
+            {entry.isElsewhere ? 'At another store' : cause?.number}
+          </Text>
           {Boolean(balance) && (
             <Text variant="caption" align="right" fill>
               Balance {format.money(balance)}

@@ -4,9 +4,8 @@ import { api } from '../../api/client';
 import { useRecord } from '../../api/queries';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
-import { Screen } from '../../components/Screen';
-import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
+import { FormLoader } from '../../components/forms/FormLoader';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { NumberField } from '../../components/forms/fields';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
@@ -54,12 +53,10 @@ function ServiceLivesForm({ items }) {
 export function ServiceLivesScreen() {
   // The form takes its values once, so it must not start from an old answer.
   const query = useRecord(PATH, undefined, { gcTime: 0 });
-  return query.data ? (
-    <ServiceLivesForm items={query.data.items} />
-  ) : (
-    <Screen title={TITLE}>
-      <Loaded query={query} />
-    </Screen>
+  return (
+    <FormLoader title={TITLE} query={query}>
+      {({ items }) => <ServiceLivesForm items={items} />}
+    </FormLoader>
   );
 }
 

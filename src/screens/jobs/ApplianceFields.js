@@ -1,10 +1,11 @@
+import { dotted } from '@nameplate/common/prose';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useWatch } from 'react-hook-form';
 import { useRecord } from '../../api/queries';
 import { Chip, ChipRow } from '../../components/Chips';
 import { TextField } from '../../components/forms/fields';
-import { Scanner } from '../../components/scanner/Scanner';
 import { useToggle } from '../../utils/useToggle';
+import { SerialScanner } from './SerialScanner';
 import { fillIn } from './fillIn';
 
 const MOST_OFFERED = 20;
@@ -27,12 +28,6 @@ export function ApplianceFields({ form, goods }) {
   );
   const offers = (goods ?? owned.data ?? []).slice(0, MOST_OFFERED);
 
-  function takeCode(code) {
-    fillIn(form, { serial: code });
-    scanner.close();
-    return { tone: 'good', message: code };
-  }
-
   return (
     <>
       <ChipRow>
@@ -41,7 +36,7 @@ export function ApplianceFields({ form, goods }) {
           <Chip
             key={index}
             role="radio"
-            label={[offer.appliance, offer.serial].filter(Boolean).join(' · ')}
+            label={dotted(offer.appliance, offer.serial)}
             isSelected={
               offer.serial === serial && offer.appliance === appliance
             }
@@ -58,7 +53,10 @@ export function ApplianceFields({ form, goods }) {
         autoCorrect={false}
       />
       <TextField form={form} name="appliance" label="Kind and model" />
-      <Scanner toggle={scanner} title="Scan the serial" onCode={takeCode} />
+      <SerialScanner
+        toggle={scanner}
+        onSerial={code => fillIn(form, { serial: code })}
+      />
     </>
   );
 }

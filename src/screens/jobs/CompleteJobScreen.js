@@ -12,16 +12,14 @@ import {
 } from '../../components/forms/fields';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
-import { useSession } from '../../store/session';
+import { useAccountsOf } from '../../store/accounts';
 import { optionsOf } from '../../utils/options';
 import { fillIn } from './fillIn';
 import { titleOf } from './wording';
 
 export function CompleteJobScreen({ route }) {
   const { job } = route.params;
-  const accounts = useSession(session => session.accounts).filter(
-    account => account.storeId === job.storeId,
-  );
+  const accounts = useAccountsOf(job.storeId);
   const form = useSchemaForm(completion, {
     outcome: job.outcome,
     fee: job.fee,

@@ -1,10 +1,12 @@
 import { addDays } from '@nameplate/common/dates';
+import { stacked } from '@nameplate/common/prose';
 import { countOf } from '@nameplate/common/text';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useList } from '../../api/queries';
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
@@ -15,6 +17,7 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { DateBox } from '../../components/forms/DateBox';
 import { useSession } from '../../store/session';
+import { space } from '../../theme';
 import { useFormat } from '../../utils/useFormat';
 import { JobStatusPill } from './JobStatusPill';
 import { hoursOf, titleOf } from './wording';
@@ -34,7 +37,7 @@ function TechnicianDay({ technician: { name, jobs }, onOpen }) {
           <ListRow
             key={job.id}
             title={`${hoursOf(job, format)} · ${job.customerName}`}
-            note={[titleOf(job), job.address].filter(Boolean).join('\n')}
+            note={stacked(titleOf(job), job.address)}
             aside={<JobStatusPill job={job} />}
             onPress={() => onOpen(job)}
           />
@@ -55,7 +58,7 @@ export function JobDayScreen({ navigation }) {
     <Screen
       title="Day view"
       toolbar={
-        <Row align="flex-end">
+        <Row align="flex-end" style={styles.days}>
           <DateBox fill label={weekday} value={date} onChange={setDate} />
           <IconButton
             icon={ChevronLeft}
@@ -92,3 +95,5 @@ export function JobDayScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ days: { paddingBottom: space.sm } });

@@ -4,8 +4,7 @@ import { jobChange, newJob } from '@nameplate/common/schemas/jobs';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../../api/client';
 import { Card } from '../../components/Card';
-import { Screen } from '../../components/Screen';
-import { Loaded } from '../../components/States';
+import { FormLoader } from '../../components/forms/FormLoader';
 import { FormScreen } from '../../components/forms/FormScreen';
 import {
   ChoiceField,
@@ -20,6 +19,7 @@ import { ApplianceFields } from './ApplianceFields';
 import { CustomerFields } from './CustomerFields';
 import { TimeField } from './TimeField';
 import { whatIsKnown } from './whatIsKnown';
+import { NOTE_LABELS } from './wording';
 
 const TYPES = optionsFrom(JOB_TYPE_LABELS);
 const BLANK = {
@@ -58,11 +58,16 @@ function JobForm({
         <ApplianceFields form={form} goods={goods} />
       </Card>
       <Card title="Work">
-        <TextField form={form} name="note" label="What is wanted" multiline />
+        <TextField
+          form={form}
+          name="note"
+          label={NOTE_LABELS[form.watch('type')]}
+          multiline
+        />
         <MoneyField form={form} name="fee" label="Expected fee" />
       </Card>
       {isNew && (
-        <Card title="When it is wanted">
+        <Card title="Preferred time">
           <TimeField form={form} name="scheduledAt" />
         </Card>
       )}
@@ -78,21 +83,18 @@ function NewJob({ origin, onSaved }) {
     staleTime: 'static',
     gcTime: 0,
   });
-  if (!known.data) {
-    return (
-      <Screen title="New job">
-        <Loaded query={known} />
-      </Screen>
-    );
-  }
   return (
-    <JobForm
-      title="New job"
-      schema={newJob}
-      start={{ ...BLANK, storeId, ...known.data }}
-      save={values => api.post('/jobs', values)}
-      onSaved={onSaved}
-    />
+    <FormLoader title="New job" query={known}>
+      {start => (
+        <JobForm
+          title="New job"
+          schema={newJob}
+          start={{ ...BLANK, storeId, ...start }}
+          save={values => api.post('/jobs', values)}
+          onSaved={onSaved}
+        />
+      )}
+    </FormLoader>
   );
 }
 

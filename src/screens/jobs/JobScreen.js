@@ -1,4 +1,4 @@
-import { canTakeStep } from '@nameplate/common/jobs';
+import { JOB_TYPE_LABELS, canTakeStep } from '@nameplate/common/jobs';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useRecord } from '../../api/queries';
@@ -11,9 +11,10 @@ import { Text } from '../../components/Text';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { useSession } from '../../store/session';
 import { ChargesCard } from './ChargesCard';
-import { VisitCard, WorkCard } from './JobDetails';
 import { Stars } from './Stars';
 import { CancelButton, ReopenButton } from './UndoButtons';
+import { VisitCard } from './VisitCard';
+import { WorkCard } from './WorkCard';
 import { useNextSteps } from './useNextSteps';
 
 function Notices({ job }) {
@@ -51,13 +52,17 @@ export function JobScreen({ route, navigation }) {
   };
 
   return (
-    <Screen title="Job" action={edit} {...useNextSteps(query.data)}>
+    <Screen
+      title={JOB_TYPE_LABELS[query.data?.type] ?? 'Job'}
+      action={edit}
+      {...useNextSteps(query.data)}
+    >
       <Loaded query={query}>
         {job => (
           <Page onRefresh={query.refetch}>
             <Notices job={job} />
-            <VisitCard job={job} />
             <WorkCard job={job} />
+            <VisitCard job={job} />
             <PhotoStrip
               owner={{ jobId: job.id }}
               hint="The fault, the rating plate or the finished work."

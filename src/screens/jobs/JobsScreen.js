@@ -1,20 +1,16 @@
 import { JOB_STATUS_LABELS } from '@nameplate/common/jobs';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import Star from 'lucide-react-native/icons/star';
 import Wrench from 'lucide-react-native/icons/wrench';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useList } from '../../api/queries';
-import { Chip, ChipRow } from '../../components/Chips';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SearchBox } from '../../components/SearchBox';
 import { Tabs } from '../../components/Tabs';
 import { useSession } from '../../store/session';
 import { useSearch } from '../../utils/useSearch';
 import { JobCard } from './JobCard';
+import { JobsToolbar } from './JobsToolbar';
 
 const TABS = [
   ...Object.entries({ open: 'Open', ...JOB_STATUS_LABELS }).map(
@@ -40,12 +36,11 @@ function JobList({ tab: { status, label }, filters }) {
   );
 }
 
-export function JobsScreen({ route, navigation: { navigate, setParams } }) {
+export function JobsScreen({ route, navigation: { navigate } }) {
   const { customer, technician, status = 'open' } = route.params;
-  const { user, storeId } = useSession();
+  const storeId = useSession(session => session.storeId);
   const search = useSearch();
   const [tab, setTab] = useState(status);
-  const isMine = technician?.id === user.id;
   const filters = {
     q: search.q,
     storeId,
@@ -66,47 +61,7 @@ export function JobsScreen({ route, navigation: { navigate, setParams } }) {
         label: 'New job',
         onPress: () => navigate('JobForm', { customer }),
       }}
-      toolbar={
-        <>
-          <SearchBox
-            placeholder="Customer, serial or appliance"
-            {...search.box}
-          />
-          <ChipRow>
-            {customer && (
-              <Chip
-                icon={X}
-                label={customer.name}
-                onPress={() => setParams({ customer: null })}
-              />
-            )}
-            {technician && !isMine && (
-              <Chip
-                icon={X}
-                label={technician.name}
-                onPress={() => setParams({ technician: null })}
-              />
-            )}
-            <Chip
-              label="My jobs"
-              isSelected={isMine}
-              onPress={() =>
-                setParams({ technician: isMine ? null : { id: user.id } })
-              }
-            />
-            <Chip
-              icon={CalendarRange}
-              label="Day view"
-              onPress={() => navigate('JobDay')}
-            />
-            <Chip
-              icon={Star}
-              label="Ratings"
-              onPress={() => navigate('Ratings')}
-            />
-          </ChipRow>
-        </>
-      }
+      toolbar={<JobsToolbar search={search} />}
     >
       <Tabs tabs={TABS} value={tab} onChange={setTab}>
         {shown => <JobList tab={shown} filters={filters} />}

@@ -1,6 +1,6 @@
-import { calendar } from '@nameplate/common/dates';
 import { dispatch } from '@nameplate/common/schemas/jobs';
 import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
 import { api } from '../../api/client';
 import { useRecord } from '../../api/queries';
 import { Card } from '../../components/Card';
@@ -10,8 +10,10 @@ import { Text } from '../../components/Text';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { ChoiceField } from '../../components/forms/fields';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import { useSession } from '../../store/session';
 import { TechnicianField } from './TechnicianField';
 import { TimeField } from './TimeField';
+import { nextVisitingHour } from './visitingHours';
 import { titleOf } from './wording';
 
 const DURATIONS = [
@@ -19,14 +21,13 @@ const DURATIONS = [
   ...[1, 2, 4, 8].map(hours => ({ value: hours * 60, label: `${hours} h` })),
 ];
 
-const nextHour = () =>
-  calendar(Date.now()).add(1, 'hour').startOf('hour').toISOString();
-
 export function ScheduleJobScreen({ route }) {
   const { job } = route.params;
+  const { timeZone } = useSession(session => session.company);
+  const [firstOffer] = useState(() => nextVisitingHour(Date.now(), timeZone));
   const form = useSchemaForm(dispatch, {
     technicianId: job.technicianId,
-    scheduledAt: job.scheduledAt ?? nextHour(),
+    scheduledAt: job.scheduledAt ?? firstOffer,
     minutes: job.minutes,
   });
   const { scheduledAt, minutes } = form.watch();

@@ -27,7 +27,9 @@ function TechnicianRow({
         <Mark size={22} color={isChosen ? colors.navy : colors.outline} />
         <Column fill>
           <Text variant="strong">{name}</Text>
-          <Text variant="caption">{hours || 'No other visits that day'}</Text>
+          <Text variant="caption">
+            {hours ? `Booked ${hours}` : 'No other visits that day'}
+          </Text>
         </Column>
         <Pill
           label={hasClash ? 'Busy' : 'Free'}

@@ -9,8 +9,8 @@ import { useField } from '../../components/forms/fields';
 import { useSession } from '../../store/session';
 import { useFormat } from '../../utils/useFormat';
 import { useToggle } from '../../utils/useToggle';
+import { FIRST_VISIT } from './visitingHours';
 
-const USUAL_START = '09:00';
 const HALF_HOURS = Array.from({ length: 35 }, (_, index) => {
   const time = calendar(0)
     .hour(6)
@@ -40,7 +40,7 @@ export function TimeField({ form, name }) {
         label="Date"
         value={date}
         error={error}
-        onChange={day => set(day, time ?? USUAL_START)}
+        onChange={day => set(day, time ?? FIRST_VISIT)}
       />
       <PickerBox
         fill

@@ -1,9 +1,8 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { api } from '../../api/client';
-import { useSave } from '../../api/useSave';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ReasonDialog } from '../../components/ReasonDialog';
 import { useToggle } from '../../utils/useToggle';
 
@@ -33,11 +32,6 @@ export function CancelButton({ job }) {
 
 export function ReopenButton({ job }) {
   const dialog = useToggle();
-  const reopen = useSave(() => api.post(`/jobs/${job.id}/reopen`), {
-    done: 'Job reopened',
-    onSuccess: dialog.close,
-    onError: dialog.close,
-  });
   return (
     <>
       <Button
@@ -46,7 +40,7 @@ export function ReopenButton({ job }) {
         label="Reopen this job"
         onPress={dialog.open}
       />
-      <Dialog
+      <ConfirmDialog
         toggle={dialog}
         icon={Undo2}
         tone="waiting"
@@ -55,11 +49,9 @@ export function ReopenButton({ job }) {
           job.status === 'done' &&
           'Its fee and payment are reversed. Enter them again when you complete it.'
         }
-        primary={{
-          label: 'Reopen',
-          isBusy: reopen.isPending,
-          onPress: reopen.mutate,
-        }}
+        confirmLabel="Reopen"
+        write={() => api.post(`/jobs/${job.id}/reopen`)}
+        done="Job reopened"
       />
     </>
   );

@@ -1,5 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
-import ImageUp from 'lucide-react-native/icons/image-up';
+import Images from 'lucide-react-native/icons/images';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { Image, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -72,13 +72,13 @@ export function PhotoInput({ proposal, onDenied, onEditText }) {
       )}
       <Row>
         <Button
-          label="Take a photo"
+          label="Take photo"
           icon={Camera}
           {...sourcedBy(takeIfAllowed)}
         />
         <Button
-          label="Upload a photo"
-          icon={ImageUp}
+          label="Choose photo"
+          icon={Images}
           {...sourcedBy(camera.pickPhoto)}
         />
       </Row>

@@ -38,23 +38,22 @@ export function UnmatchedLine({ line, proposal, onSearch }) {
           onChange={qty => proposal.setQty(line, qty)}
         />
       </Row>
-      <Row align="flex-end">
-        <Row wrap fill gap={null} style={styles.choices}>
-          {closest.map(product => (
-            <Chip
-              key={product.id}
-              label={labelOf(product, closest)}
-              onPress={() => proposal.pick(line, product)}
-            />
-          ))}
-          <Chip icon={Search} label="Pick a product" onPress={onSearch} />
-        </Row>
+      <Row wrap gap={null} style={styles.choices}>
+        {closest.map(product => (
+          <Chip
+            key={product.id}
+            label={labelOf(product, closest)}
+            onPress={() => proposal.pick(line, product)}
+          />
+        ))}
+        <Chip icon={Search} label="Pick a product" onPress={onSearch} />
         <IconButton
           icon={Trash}
           iconSize={18}
           color={tones.bad.text}
           label={`Remove ${name}`}
           onPress={() => proposal.remove(line)}
+          style={styles.remove}
         />
       </Row>
     </Card>
@@ -64,4 +63,5 @@ export function UnmatchedLine({ line, proposal, onSearch }) {
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingBottom: space.sm },
   choices: { columnGap: space.sm },
+  remove: { marginLeft: 'auto' },
 });

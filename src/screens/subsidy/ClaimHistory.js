@@ -1,3 +1,4 @@
+import { stacked } from '@nameplate/common/prose';
 import { lastStandingStep, hasRoleFor } from '@nameplate/common/subsidy';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -32,17 +33,17 @@ function UndoDialog({ claim, step, onClose }) {
 function Step({ step, onUndo }) {
   const { icon, done } = STEP_WORDS[step.action];
   const format = useFormat();
-  const lines = [
+  const note = stacked(
     `${format.dateTime(step.createdAt)} · ${step.createdByName}`,
     step.note,
     step.undoneAt &&
       `Undone on ${format.date(step.undoneAt)} by ${step.undoneByName}`,
-  ];
+  );
   return (
     <ListRow
       icon={icon}
       title={done}
-      note={lines.filter(Boolean).join('\n')}
+      note={note}
       aside={
         step.undoneAt ? (
           <Pill tone="quiet" label="Undone" />

@@ -5,9 +5,9 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { Banner } from '../../components/Banner';
 import { Fact, Facts } from '../../components/Facts';
 import { FigureCard } from '../../components/FigureCard';
-import { ListRow, RowCard } from '../../components/ListRow';
 import { useSession } from '../../store/session';
 import { useFormat } from '../../utils/useFormat';
+import { ClaimLines } from './ClaimLines';
 import { ProgressFact } from './ProgressFact';
 import { StagePill } from './StagePill';
 
@@ -33,7 +33,6 @@ function CustomerDue({ claim }) {
 /** The amount and the goods that it is for, with anything urgent as children between them. */
 export function ClaimSummary({ claim, children }) {
   const { navigate } = useNavigation();
-  const format = useFormat();
   return (
     <>
       <FigureCard
@@ -64,19 +63,7 @@ export function ClaimSummary({ claim, children }) {
       </FigureCard>
       {children}
       <CustomerDue claim={claim} />
-      <RowCard>
-        {claim.lines.map(line => (
-          <ListRow
-            key={line.seq}
-            title={line.name}
-            note={[line.subsidyCategory, ...line.serials]
-              .filter(Boolean)
-              .join(' · ')}
-            value={format.money(line.amount)}
-            onPress={() => navigate('Product', { id: line.productId })}
-          />
-        ))}
-      </RowCard>
+      <ClaimLines lines={claim.lines} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { api } from '../../api/client';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { SelectField, TextField } from '../../components/forms/fields';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
-import { useSession } from '../../store/session';
+import { useAccountsOf } from '../../store/accounts';
 import { optionsOf } from '../../utils/options';
 import { useFormat } from '../../utils/useFormat';
 import { STEP_WORDS, stepLabel } from './steps';
@@ -11,9 +11,7 @@ import { STEP_WORDS, stepLabel } from './steps';
 export function StepDialog({ claim, action, onClose }) {
   const { icon, tone, done, effect } = STEP_WORDS[action];
   const format = useFormat();
-  const accounts = useSession(session => session.accounts).filter(
-    account => account.storeId === claim.storeId,
-  );
+  const accounts = useAccountsOf(claim.storeId);
   const form = useSchemaForm(claimStep, {
     note: '',
     accountId: accounts[0].id,

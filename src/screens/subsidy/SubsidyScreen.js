@@ -1,4 +1,5 @@
 import { canTakeStep, isOpenClaim } from '@nameplate/common/subsidy';
+import FileX from 'lucide-react-native/icons/file-x';
 import { useState } from 'react';
 import { useRecord } from '../../api/queries';
 import { Button } from '../../components/Button';
@@ -61,7 +62,14 @@ export function SubsidyScreen({ route }) {
                 isReadOnly={!isOpenClaim(claim)}
               />
               <ClaimHistory claim={claim} />
-              {withdraw && <Button kind="danger" {...withdraw} />}
+              {withdraw && (
+                <Button
+                  kind="danger"
+                  icon={FileX}
+                  label="Withdraw this claim"
+                  onPress={withdraw.onPress}
+                />
+              )}
             </>
           )}
         </Loaded>

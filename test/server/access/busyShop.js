@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { photoForm } from '../../support/client.js';
 import { addJob } from '../../support/jobs.js';
 import { labelPhoto } from '../../support/labels.js';
 import { pay, tillOf } from '../../support/money.js';
@@ -11,8 +12,7 @@ export const STORE_SECRET = 'Hushed';
 export const COMPANY_SECRET = 'Inhouse';
 
 async function addPhoto(shop, jobId) {
-  const form = new FormData();
-  form.append('photo', new Blob([await labelPhoto({})]));
+  const form = photoForm(await labelPhoto({}));
   return shop.post(`/photos?jobId=${jobId}`, form);
 }
 

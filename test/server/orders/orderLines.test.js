@@ -8,7 +8,8 @@ import {
 } from '../../../server/ai/orders/photo/reader.js';
 import { sql } from '../../../server/db/sql.js';
 import { assertFields } from '../../support/assertions.js';
-import { orderPhoto, photoForm } from '../../support/orderPhoto.js';
+import { photoForm } from '../../support/client.js';
+import { orderPhoto } from '../../support/orderPhoto.js';
 import { startTestServer } from '../../support/server.js';
 import { openShop } from '../../support/shop.js';
 

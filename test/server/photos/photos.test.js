@@ -4,7 +4,7 @@ import { MAX_PHOTOS } from '@nameplate/common/schemas/photos';
 import sharp from 'sharp';
 import { sql } from '../../../server/db/sql.js';
 import { assertFields } from '../../support/assertions.js';
-import { createClient } from '../../support/client.js';
+import { createClient, photoForm } from '../../support/client.js';
 import { addDoneJob, addJob, visit } from '../../support/jobs.js';
 import { advance, countAccepted } from '../../support/money.js';
 import { startTestServer } from '../../support/server.js';
@@ -19,8 +19,7 @@ const image = (width, height) =>
 const SMALL = await image(40, 30).png().toBuffer();
 
 function upload(person, owner, bytes = SMALL) {
-  const form = new FormData();
-  form.append('photo', new Blob([bytes]), 'photo.jpg');
+  const form = photoForm(bytes);
   return person.post(`/photos?${new URLSearchParams(owner)}`, form);
 }
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertFields } from '../../support/assertions.js';
+import { photoForm } from '../../support/client.js';
 import { labelPhoto } from '../../support/labels.js';
 import { startTestServer } from '../../support/server.js';
 import { line, openShop } from '../../support/shop.js';
@@ -13,8 +14,7 @@ const NOTHING = { unit: null, product: null, document: null };
 const resolve = (code, person = shop) => person.get('/codes', { code });
 
 async function codesIn(bytes) {
-  const form = new FormData();
-  form.append('photo', new Blob([bytes]), 'label.jpg');
+  const form = photoForm(bytes);
   return (await shop.post('/codes/photo', form)).codes.sort();
 }
 

@@ -1,11 +1,10 @@
 // Leads from the age and health of what a customer owns.
-import { DAYS_A_YEAR } from '@nameplate/common/insight';
+import { DAYS_A_YEAR, WORN_OUT } from '@nameplate/common/insight';
 import { dateOf } from '../days.js';
 import { isAppliance } from '../histories.js';
 import { warrantyDaysLeft, wearOf } from '../ownership.js';
 import { accessoryFor, anotherLike, followOnsFor } from './wants.js';
 
-const REPLACE_AT_SHARE_OF_LIFE = 0.9;
 const UPGRADE_AT_SHARE_OF_LIFE = 0.6;
 const WARRANTY_NOTICE_DAYS = 30;
 
@@ -16,7 +15,7 @@ export function findAged({ owned, today }, add) {
     const age = today - line.deliveryDay;
     const worn = wearOf(line, today);
     if (worn < UPGRADE_AT_SHARE_OF_LIFE) continue;
-    const isDue = worn >= REPLACE_AT_SHARE_OF_LIFE;
+    const isDue = worn >= WORN_OUT;
     const wants = [{ ...anotherLike(line), needsSubsidy: !isDue }];
     add({ kind: isDue ? 'replacement' : 'upgrade', age, line, wants });
   }

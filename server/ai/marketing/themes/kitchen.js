@@ -53,7 +53,31 @@ export const KITCHEN = [
     ],
   },
   {
-    kinds: ['hob', 'oven', 'cooker', 'hood', 'grill'],
+    kinds: ['hood'],
+    emoji: '🌶️',
+    hooks: [
+      'Dinner was lovely. The sofa needn’t remember it.',
+      'Good cooking makes steam, smoke and no apologies.',
+      'Still opening a window before you fry an onion?',
+    ],
+    seasons: { winter: ['It’s too cold to cook with the window open.'] },
+    pitches: [
+      'It deals with the steam while you deal with the pan.',
+      'Switch it on, and turn up the heat.',
+    ],
+    questions: [
+      'How wide is your hob?',
+      'Is there a duct to the outside, and where?',
+      'How often do you fry or grill?',
+    ],
+    slogans: [
+      '{name}. Clear the air.',
+      'Fry away. {name}.',
+      '{name}. Keep the flavour in the pan.',
+    ],
+  },
+  {
+    kinds: ['hob', 'oven', 'cooker', 'grill'],
     emoji: '🍳',
     hooks: [
       'Every home has one dish that people come back for.',

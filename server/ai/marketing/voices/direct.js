@@ -7,12 +7,12 @@ export const direct = {
     'Our pick: the {name}.',
   ],
   warranties: [
-    'Comes with {warranty}.',
+    'It comes with {warranty}.',
     'You get {warranty}.',
     'Backed by {warranty}.',
   ],
   subsidies: [
-    'Eligible for the trade-in subsidy.',
+    'It’s eligible for the trade-in subsidy.',
     'Got an old one? Ask about the trade-in subsidy.',
   ],
   extras: [
@@ -20,7 +20,7 @@ export const direct = {
     'Sold separately: the {accessories}.',
     'Fits the {fits}.',
   ],
-  inStock: ['In stock now.', 'It’s here today.'],
+  inStock: ['We have it in stock.', 'It’s here today.'],
   invitations: [
     'Order at {shop}.',
     'Message {shop} to order.',
@@ -41,7 +41,7 @@ export const direct = {
     'Tell me what it’s missing, and I’ll tell you if we have one that has it.',
     'What do you need to know to decide?',
   ],
-  closings: ['Shall I ring it up?', 'Do you want it?'],
+  closings: ['Shall I ring it up?', 'Shall we go ahead?'],
   slogans: [
     '{name}. Job done.',
     '{name}. {price}. Simple.',

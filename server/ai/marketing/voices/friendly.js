@@ -18,7 +18,7 @@ export const friendly = {
   extras: [
     'While you’re here, have a look at the {accessories} to go with it.',
     'It pairs nicely with the {accessories}, sold separately.',
-    'Already have the {fits}? This fits.',
+    'Already have the {fitsEither}? This fits.',
   ],
   inStock: ['It’s in stock now.', 'We have it in today.'],
   invitations: [
@@ -37,7 +37,7 @@ export const friendly = {
   ],
   prices: ['You can take it home for {price}.', 'This one is {price}.'],
   reassurances: [
-    'No rush at all. What would you like to be surer about?',
+    'No rush at all. What would help you decide?',
     'It’s worth getting right. Shall we compare it with another, side by side?',
     'Of course, talk it over at home. I’ll jot down the model for you.',
   ],

@@ -35,7 +35,7 @@ export const premium = {
     'I believe the {name} deserves your attention.',
     'May I introduce the {name}?',
   ],
-  prices: ['Yours for {price}.', 'Offered at {price}.'],
+  prices: ['It is yours for {price}.', 'We offer it at {price}.'],
   reassurances: [
     'Naturally. Something you will live with deserves a little thought. What may I clarify?',
     'There is no hurry. Would you care to look at it more closely?',

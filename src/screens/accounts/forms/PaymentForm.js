@@ -9,11 +9,12 @@ import { ChoiceChips } from '../../../components/Chips';
 import { Fact, Facts } from '../../../components/Facts';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { SwitchField } from '../../../components/forms/fields';
+import { useAccountsOf } from '../../../store/accounts';
 import { optionsFrom } from '../../../utils/options';
 import { useFormat } from '../../../utils/useFormat';
 import { OpenItemChoice } from './OpenItemChoice';
 import { PaymentParts } from './PaymentParts';
-import { DateAndNote, useActiveStores } from './fields';
+import { DateAndNote } from './fields';
 import { usePaymentForm } from './usePaymentForm';
 
 const KIND_LABELS = {
@@ -41,7 +42,7 @@ function Position({ party, open, children }) {
           onPress={() => navigate('Party', { id: party.id })}
         />
         <Fact label="Unpaid" value={total(open.debts)} />
-        <Fact label="Free credit" value={total(open.credits)} />
+        <Fact label="Unused credit" value={total(open.credits)} />
       </Facts>
       {children}
     </Card>
@@ -52,7 +53,7 @@ function Position({ party, open, children }) {
 export function PaymentForm({ children, ...subject }) {
   const { party, storeId, open } = subject;
   const format = useFormat();
-  const accounts = useActiveStores().accountsOf(storeId);
+  const accounts = useAccountsOf(storeId);
   const { form, values, choose, items, plan } = usePaymentForm(
     subject,
     accounts,

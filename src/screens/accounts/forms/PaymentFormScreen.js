@@ -42,7 +42,7 @@ function AtStore({ party, start }) {
           documentId={start.documentId}
         >
           {stores.length > 1 && (
-            <FieldFrame label="Store, and the balance there">
+            <FieldFrame label="Store" hint="Each store keeps its own balance.">
               <Dropdown
                 label="Store"
                 options={options}

@@ -22,7 +22,6 @@ export function useActiveStores() {
     session.accounts.filter(account => account.storeId === storeId);
   return {
     stores,
-    accountsOf,
     accounts: stores.flatMap(({ id, name }) =>
       accountsOf(id).map(account => ({ ...account, storeName: name })),
     ),

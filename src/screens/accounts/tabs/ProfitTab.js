@@ -3,8 +3,11 @@ import { isNegative, isPositive, isZero } from '@nameplate/common/money';
 import { formatPeriod, periodNamed } from '@nameplate/common/periods';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useRecord } from '../../../api/queries';
+import { AmountRow } from '../../../components/AmountRow';
 import { FigureCard } from '../../../components/FigureCard';
+import { Column } from '../../../components/Layout';
 import { ListRow, RowCard } from '../../../components/ListRow';
 import { Page } from '../../../components/Page';
 import { PeriodPicker } from '../../../components/PeriodPicker';
@@ -12,7 +15,10 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { Loaded } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { Bars } from '../../../components/charts/Bars';
+import { space } from '../../../theme';
 import { useFormat } from '../../../utils/useFormat';
+
+const toneOf = profit => (isNegative(profit) ? 'bad' : 'good');
 
 function Headline({ report: { profit, netSales, series }, period }) {
   const format = useFormat();
@@ -57,6 +63,14 @@ function Figures({ report, scope }) {
     <>
       <RowCard>
         {Object.keys(PROFIT_FIGURES).map(figure => row({ figure }))}
+        <Column style={styles.total}>
+          <AmountRow
+            isTotal
+            label="Profit"
+            value={format.money(report.profit)}
+            tone={toneOf(report.profit)}
+          />
+        </Column>
       </RowCard>
       {report.categories.length > 0 && (
         <SectionTitle>Income and expenses</SectionTitle>
@@ -79,7 +93,7 @@ function ByStore({ stores, period }) {
             title={name}
             note={`Sales ${format.money(netSales)}`}
             value={format.money(profit)}
-            tone={isNegative(profit) ? 'bad' : 'good'}
+            tone={toneOf(profit)}
             onPress={() => navigate('StoreProfit', { storeId, name, period })}
           />
         ))}
@@ -113,3 +127,5 @@ export function ProfitTab({ storeId, firstPeriod }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ total: { paddingVertical: space.md } });

@@ -4,12 +4,12 @@ import { Card } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { ReasonPill } from '../pills';
-import { useFigures } from '../useFigures';
+import { useInsightFormat } from '../useInsightFormat';
 
-/** Whom to call and why. Unless it `isBrief`, it also names the offer. */
-export function CallCard({ suggestion, storeId, isBrief }) {
+/** Whom to call, why, and with what offer. */
+export function CallCard({ suggestion, storeId }) {
   const { navigate } = useNavigation();
-  const format = useFigures();
+  const format = useInsightFormat();
   const { kind, customer, summary, offer, expectedValue } = suggestion;
   return (
     <Card
@@ -20,10 +20,12 @@ export function CallCard({ suggestion, storeId, isBrief }) {
       }
     >
       <Text variant="note">{summary}</Text>
-      {offer && !isBrief && (
+      {offer && (
         <Row gap="lg" align="flex-start">
           <Column fill>
-            <Text variant="caption">Offer</Text>
+            <Text variant="caption">
+              Offer, at {format.shortMoney(offer.price)}
+            </Text>
             <Text variant="strong">{offer.name}</Text>
           </Column>
           <Column>

@@ -1,43 +1,15 @@
 import { CALL_REASONS } from '@nameplate/common/insight';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
-import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useRecord } from '../../../api/queries';
 import { ChoiceChips } from '../../../components/Chips';
-import { Row } from '../../../components/Layout';
 import { PagedList } from '../../../components/PagedList';
-import { StatCard } from '../../../components/StatCard';
 import { useSession } from '../../../store/session';
 import { optionsFrom } from '../../../utils/options';
-import { useFormat } from '../../../utils/useFormat';
 import { ScreenWithDefinitions } from '../ScreenWithDefinitions';
 import { CallCard } from './CallCard';
+import { ResultsCard } from './ResultsCard';
 
 const FILTERS = [{ label: 'Most valuable' }, ...optionsFrom(CALL_REASONS)];
-
-function Results({ results: { contacted, bought, sales } }) {
-  const format = useFormat();
-  return (
-    <Row align="stretch">
-      <StatCard
-        icon={PhoneCall}
-        label="Reached"
-        value={format.count(contacted)}
-      />
-      <StatCard
-        icon={ShoppingCart}
-        label="Bought in 30 days"
-        value={format.count(bought)}
-      />
-      <StatCard
-        icon={TrendingUp}
-        tone="good"
-        label="Sales"
-        value={format.shortMoney(sales)}
-      />
-    </Row>
-  );
-}
 
 export function CallListScreen({ route, navigation: { navigate, setParams } }) {
   const { reason } = route.params;
@@ -64,7 +36,9 @@ export function CallListScreen({ route, navigation: { navigate, setParams } }) {
       <PagedList
         query={{ ...query, data: items }}
         keyOf={({ customer }) => customer.id}
-        header={results?.contacted > 0 ? <Results results={results} /> : null}
+        header={
+          results?.contacted > 0 ? <ResultsCard results={results} /> : null
+        }
         empty={{
           icon: PhoneCall,
           title: reason

@@ -1,4 +1,5 @@
 import { OUTCOMES } from '@nameplate/common/insight';
+import { dotted } from '@nameplate/common/prose';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useRecord } from '../../../api/queries';
 import { ListRow, RowCard } from '../../../components/ListRow';
@@ -8,6 +9,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { Loaded } from '../../../components/States';
 import { AllowanceNote } from '../../../components/ai/AllowanceNote';
 import { useFormat } from '../../../utils/useFormat';
+import { AppliancesCard } from '../AppliancesCard';
 import { ContactCard } from './ContactCard';
 import { Suggestions } from './Suggestions';
 import { useSuggestionSteps } from './useSuggestionSteps';
@@ -22,9 +24,7 @@ function EarlierCalls({ contacts }) {
           <ListRow
             key={id}
             title={OUTCOMES[outcome].label}
-            note={[format.date(createdAt), createdByName, note]
-              .filter(Boolean)
-              .join(' · ')}
+            note={dotted(format.date(createdAt), createdByName, note)}
           />
         ))}
       </RowCard>
@@ -44,10 +44,11 @@ export function CallScreen({ route, navigation: { navigate } }) {
     <Screen title="Call a customer" {...useSuggestionSteps(suggestions[0])}>
       <Page onRefresh={query.refetch}>
         <Loaded query={query}>
-          {({ customer, contacts }) => (
+          {({ customer, appliances, contacts }) => (
             <>
               <ContactCard customer={customer} />
               <Suggestions customer={customer} suggestions={suggestions} />
+              <AppliancesCard appliances={appliances} />
               {contacts.length > 0 && <EarlierCalls contacts={contacts} />}
               <RowCard>
                 <ListRow

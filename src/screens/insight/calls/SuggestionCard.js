@@ -1,16 +1,16 @@
+import { dotted } from '@nameplate/common/prose';
 import { useNavigation } from '@react-navigation/native';
 import Barcode from 'lucide-react-native/icons/barcode';
-import Copy from 'lucide-react-native/icons/copy';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Chip } from '../../../components/Chips';
+import { Chip, ChipRow } from '../../../components/Chips';
+import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
-import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { colors, radius, space } from '../../../theme';
 import { shareText } from '../../../utils/handOver';
@@ -27,64 +27,72 @@ const EVIDENCE = {
 function Evidence({ evidence }) {
   const { navigate } = useNavigation();
   return (
-    <Row wrap style={styles.evidence}>
+    <ChipRow>
       {evidence.map(({ type, id, label }) => {
         const { icon, screen, param } = EVIDENCE[type];
         const open = () => navigate(screen, { [param]: id });
         return <Chip key={id} icon={icon} label={label} onPress={open} />;
       })}
+    </ChipRow>
+  );
+}
+
+function Message({ text }) {
+  return (
+    <Row gap={null} align="flex-start" style={styles.message}>
+      <Text selectable fill style={styles.words}>
+        {text}
+      </Text>
+      <IconButton
+        icon={Share2}
+        iconSize={18}
+        label="Share message"
+        onPress={() => shareText(text)}
+      />
     </Row>
   );
 }
 
-/** A suggestion for one customer, or a segment's campaign, which has no kind or evidence. */
-export function SuggestionCard({ suggestion }) {
+function Steps({ suggestion }) {
+  const { primary, secondary } = useSuggestionSteps(suggestion);
+  return (
+    <Row>
+      <Button fill kind="soft" {...secondary} />
+      <Button fill kind="soft" {...primary} />
+    </Row>
+  );
+}
+
+/**
+ * A suggestion for one customer, or a segment's campaign, which has no kind or evidence.
+ * The foot of the screen acts on the first, so only the others need `ownButtons`.
+ */
+export function SuggestionCard({ suggestion, ownButtons }) {
   const { navigate } = useNavigation();
   const format = useFormat();
-  const { primary, secondary } = useSuggestionSteps(suggestion);
   const { kind, title, reason, evidence, offer, message } = suggestion;
-  const aside = offer ? (
-    <Pill tone="good" label={`${format.count(offer.available)} in stock`} />
-  ) : (
-    kind && <ReasonPill kind={kind} />
-  );
-
   return (
-    <Card title={title} aside={aside}>
+    <Card title={title} aside={kind && <ReasonPill kind={kind} />}>
       <Text variant="note">{reason}</Text>
-      {evidence && <Evidence evidence={evidence} />}
+      <Message text={message} />
       {offer && (
         <ListRow
           title={offer.name}
-          note={offer.merits}
+          note={dotted(
+            `${format.count(offer.available)} in stock`,
+            offer.merits,
+          )}
           value={format.shortMoney(offer.price)}
           onPress={() => navigate('Product', { id: offer.productId })}
         />
       )}
-      <Text selectable style={styles.message}>
-        {message}
-      </Text>
-      <Row wrap gap="xs">
-        <Button fill kind="soft" icon={Copy} {...secondary} label="Copy" />
-        <Button
-          fill
-          kind="soft"
-          icon={Share2}
-          label="Share"
-          onPress={() => shareText(message)}
-        />
-        {primary && <Button fill kind="soft" {...primary} />}
-      </Row>
+      {evidence && <Evidence evidence={evidence} />}
+      {ownButtons && <Steps suggestion={suggestion} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  // A chip is drawn smaller than its touch target.
-  evidence: { rowGap: 0, marginVertical: -space.xs },
-  message: {
-    padding: space.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.mint,
-  },
+  message: { borderRadius: radius.control, backgroundColor: colors.mint },
+  words: { padding: space.md, paddingRight: 0 },
 });

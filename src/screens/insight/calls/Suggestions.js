@@ -25,7 +25,11 @@ export function Suggestions({ customer, suggestions, action }) {
         </Banner>
       )}
       {suggestions.map((suggestion, index) => (
-        <SuggestionCard key={index} suggestion={suggestion} />
+        <SuggestionCard
+          key={index}
+          suggestion={suggestion}
+          ownButtons={index > 0}
+        />
       ))}
       {customer.doNotContact && (
         <Banner icon={PhoneOff}>

@@ -11,14 +11,14 @@ import { Card } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import { ListRow, RowCard } from '../../../components/ListRow';
 import { SectionTitle } from '../../../components/SectionTitle';
+import { ShareBar } from '../../../components/ShareBar';
 import { StatCard } from '../../../components/StatCard';
 import { Loaded } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useSession } from '../../../store/session';
 import { AccuracyCard } from '../AccuracyCard';
-import { ShareBar } from '../ShareBar';
 import { CallCard } from '../calls/CallCard';
-import { useFigures } from '../useFigures';
+import { useInsightFormat } from '../useInsightFormat';
 import { StandingsCard } from './StandingsCard';
 
 const CALLS_SHOWN = 4;
@@ -45,7 +45,6 @@ function TopCalls({ storeId }) {
               .map(call => (
                 <CallCard
                   key={call.customer.id}
-                  isBrief
                   suggestion={call}
                   storeId={storeId}
                 />
@@ -59,7 +58,7 @@ function TopCalls({ storeId }) {
 
 function OwnSegments({ saved }) {
   const { navigate } = useNavigation();
-  const format = useFigures();
+  const format = useInsightFormat();
   return (
     <>
       <SectionTitle>Your segments</SectionTitle>
@@ -87,7 +86,7 @@ function OwnSegments({ saved }) {
 export function Overview({ overview, saved }) {
   const { navigate } = useNavigation();
   const { user, storeId } = useSession();
-  const format = useFigures();
+  const format = useInsightFormat();
   const { everyone, standings, cohorts, accuracy } = overview;
   const open = rules => navigate('Segment', { rules: { ...rules, storeId } });
 

@@ -4,12 +4,12 @@ import { ListRow, RowCard } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { AllowanceNote } from '../../../components/ai/AllowanceNote';
 import { useSession } from '../../../store/session';
-import { useFigures } from '../useFigures';
+import { useInsightFormat } from '../useInsightFormat';
 
 /** Picks the segment to analyse. Empty standings are left out, as a call would be wasted on them. */
 export function SegmentSheet({ toggle, overview, saved }) {
   const { navigate } = useNavigation();
-  const format = useFigures();
+  const format = useInsightFormat();
   const storeId = useSession(session => session.storeId);
   const groups = [overview.everyone, ...overview.standings];
 

@@ -1,11 +1,11 @@
 import { unique } from '@nameplate/common/lists';
 import { Fact, Facts } from '../../../components/Facts';
-import { ShareBar } from '../ShareBar';
-import { useFigures } from '../useFigures';
+import { ShareBar } from '../../../components/ShareBar';
+import { useInsightFormat } from '../useInsightFormat';
 
 /** How a customer or a segment has bought, and what is expected of them. */
 export function HabitFacts({ insight }) {
-  const format = useFigures();
+  const format = useInsightFormat();
   const { customer, spent, repeatPurchaseRate, priceRange, prediction } =
     insight;
   const { purchases, firstPurchaseOn, lastPurchaseOn, typicalGapDays } =

@@ -2,19 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { Card } from '../../../components/Card';
 import { SectionTitle } from '../../../components/SectionTitle';
+import { ShareBar } from '../../../components/ShareBar';
 import { EmptyState } from '../../../components/States';
 import { AccuracyCard } from '../AccuracyCard';
+import { AppliancesCard } from '../AppliancesCard';
 import { CustomerHeading } from '../CustomerHeading';
-import { ShareBar } from '../ShareBar';
 import { CallCard } from '../calls/CallCard';
 import { SuggestionCard } from '../calls/SuggestionCard';
 import { Suggestions } from '../calls/Suggestions';
 import { ComparisonCard } from '../segments/ComparisonCard';
-import { useFigures } from '../useFigures';
+import { useInsightFormat } from '../useInsightFormat';
 import { HabitFacts } from './HabitFacts';
 
 function Preferences({ title, items }) {
-  const format = useFigures();
+  const format = useInsightFormat();
   if (items.length === 0) return null;
   return (
     <Card title={title}>
@@ -30,12 +31,11 @@ function Preferences({ title, items }) {
   );
 }
 
-function SegmentSteps({ insight: { campaign, suggestions, segment } }) {
+function FirstCalls({ insight: { suggestions, segment } }) {
+  if (suggestions.length === 0) return null;
   return (
     <>
-      <SectionTitle>Suggested campaign</SectionTitle>
-      <SuggestionCard suggestion={campaign} />
-      {suggestions.length > 0 && <SectionTitle>Call these first</SectionTitle>}
+      <SectionTitle>Call these first</SectionTitle>
       {suggestions.map(call => (
         <CallCard
           key={call.customer.id}
@@ -69,7 +69,6 @@ export function InsightReport({ insight }) {
         {customer && <CustomerHeading customer={customer} />}
         <HabitFacts insight={insight} />
       </Card>
-      <Preferences title="Prefers" items={insight.preferredCategories} />
       {customer ? (
         <Suggestions
           customer={customer}
@@ -77,9 +76,18 @@ export function InsightReport({ insight }) {
           action={{ label: 'Contact', onPress: openCall }}
         />
       ) : (
-        <SegmentSteps insight={insight} />
+        <>
+          <SectionTitle>Suggested campaign</SectionTitle>
+          <SuggestionCard suggestion={insight.campaign} />
+        </>
       )}
+      <AppliancesCard appliances={insight.appliances} />
+      <Preferences
+        title="Preferred categories"
+        items={insight.preferredCategories}
+      />
       <Preferences title="Preferred brands" items={insight.preferredBrands} />
+      {!customer && <FirstCalls insight={insight} />}
       <AccuracyCard accuracy={insight.accuracy} />
     </>
   );

@@ -1,4 +1,3 @@
-import { isManager } from '@nameplate/common/roles';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
@@ -8,14 +7,11 @@ import { api } from '../../../api/client';
 import { useRecord } from '../../../api/queries';
 import { reload } from '../../../api/reload';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { Page } from '../../../components/Page';
 import { EmptyState, Loaded } from '../../../components/States';
 import { AllowanceNote } from '../../../components/ai/AllowanceNote';
-import { useSession } from '../../../store/session';
+import { SavedFooter } from '../../../components/ai/SavedFooter';
 import { useFormat } from '../../../utils/useFormat';
-import { useToggle } from '../../../utils/useToggle';
-import { DeleteDialog } from '../../../components/DeleteDialog';
 import { ScreenWithDefinitions } from '../ScreenWithDefinitions';
 import { useSuggestionSteps } from '../calls/useSuggestionSteps';
 import { InsightReport } from './InsightReport';
@@ -81,36 +77,20 @@ function NewInsight({ customerId, segment }) {
 
 function SavedInsight({ reportId }) {
   const format = useFormat();
-  const user = useSession(session => session.user);
-  const deleting = useToggle();
-  const path = `/ai/reports/${reportId}`;
-  const query = useRecord(path);
-
+  const query = useRecord(`/ai/reports/${reportId}`);
   return (
     <InsightFrame insight={query.data?.content}>
       <Loaded query={query}>
-        {({ content, createdAt, createdBy, createdByName }) => (
+        {report => (
           <>
             <Banner icon={Bookmark} tone="neutral">
-              Saved by {createdByName} on {format.date(createdAt)}. Prices and
-              stock are as they were then.
+              Prices and stock as of {format.date(report.createdAt)}
             </Banner>
-            <InsightReport insight={content} />
-            {(isManager(user) || createdBy === user.id) && (
-              <Button
-                kind="danger"
-                label="Delete insight"
-                onPress={deleting.open}
-              />
-            )}
+            <InsightReport insight={report.content} />
+            <SavedFooter report={report} noun="insight" />
           </>
         )}
       </Loaded>
-      <DeleteDialog
-        toggle={deleting}
-        path={path}
-        title="Delete this insight?"
-      />
     </InsightFrame>
   );
 }

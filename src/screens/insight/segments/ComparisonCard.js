@@ -3,7 +3,7 @@ import { Card } from '../../../components/Card';
 import { Divider, Row } from '../../../components/Layout';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
-import { useFigures } from '../useFigures';
+import { useInsightFormat } from '../useInsightFormat';
 
 function TableRow({ label, own, others, isHeading }) {
   return (
@@ -21,7 +21,7 @@ function TableRow({ label, own, others, isHeading }) {
 
 /** A segment's figures beside everyone's. */
 export function ComparisonCard({ name, comparison: { segment, everyone } }) {
-  const format = useFigures();
+  const format = useInsightFormat();
   const rows = [
     ['Bought again', 'repeatPurchaseRate', format.percent],
     ['Typical gap', 'typicalGapDays', format.days],

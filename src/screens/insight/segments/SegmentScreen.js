@@ -7,7 +7,7 @@ import { Column } from '../../../components/Layout';
 import { PagedList } from '../../../components/PagedList';
 import { AllowanceNote } from '../../../components/ai/AllowanceNote';
 import { useSession } from '../../../store/session';
-import { useFigures } from '../useFigures';
+import { useInsightFormat } from '../useInsightFormat';
 import { useToggle } from '../../../utils/useToggle';
 import { DeleteDialog } from '../../../components/DeleteDialog';
 import { ScreenWithDefinitions } from '../ScreenWithDefinitions';
@@ -15,7 +15,7 @@ import { StandingPill } from '../pills';
 import { ComparisonCard } from './ComparisonCard';
 
 function MemberCard({ member, onPress }) {
-  const format = useFigures();
+  const format = useInsightFormat();
   return (
     <Card
       title={member.name}
@@ -42,7 +42,7 @@ function MemberCard({ member, onPress }) {
 
 /** The customers who meet some `rules`. A saved segment also brings its `id`, `name` and `createdBy`. */
 export function SegmentScreen({ route, navigation: { navigate, replace } }) {
-  const format = useFigures();
+  const format = useInsightFormat();
   const { id, rules, createdBy, name = format.segment(rules) } = route.params;
   const user = useSession(session => session.user);
   const members = useList('/ai/customers', rules);

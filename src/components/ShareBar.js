@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../../components/Layout';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { size } from '../../theme';
-import { useFormat } from '../../utils/useFormat';
+import { size } from '../theme';
+import { useFormat } from '../utils/useFormat';
+import { Row } from './Layout';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** A label and a percentage over a bar. */
 export function ShareBar({ label, note, fraction, onPress }) {

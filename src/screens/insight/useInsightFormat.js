@@ -9,7 +9,7 @@ const roughly = write => value =>
   `about ${write(Number(Number(value).toPrecision(2)))}`;
 
 /** useFormat, with a dash for a figure that does not exist yet, and this area's own wordings. */
-export function useFigures() {
+export function useInsightFormat() {
   const format = useFormat();
   const { company, stores } = useSession();
   return {
@@ -25,8 +25,7 @@ export function useFigures() {
         storeName: stores.find(store => store.id === rules.storeId)?.name,
       }),
     roughMoney: roughly(format.shortMoney),
-    roughCount: roughly(count =>
-      count < 0.1 ? count.toFixed(2) : format.count(count),
-    ),
+    roughCount: count =>
+      count < 0.1 ? 'under 0.1' : roughly(format.count)(count.toFixed(1)),
   };
 }
