@@ -1,6 +1,6 @@
 // What the lines of a document take of the documents that it follows.
 import { groupBy } from './lists.js';
-import { ZERO, portion, subtract } from './money.js';
+import { ZERO, compare, portion, subtract } from './money.js';
 import { codeKey } from './text.js';
 
 const whatIsLeft = sources =>
@@ -65,6 +65,8 @@ const ROUNDS = [
 /** Every line has its turn in each round, so that none takes what fits a later one better. */
 function drawProduct(needs, remainder) {
   drawBySerial(needs, remainder);
+  // Dearest first. A saved line shows its highest price, and must draw the same again.
+  remainder.sort((a, b) => compare(b.unitPrice, a.unitPrice));
   for (const onOffer of ROUNDS) {
     for (const need of needs.filter(({ qty }) => qty > 0)) {
       for (const left of remainder) draw(need, left, onOffer(left, need));

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { afterEach, test } from 'node:test';
 import { assertBooksWhole, assertFields } from '../../support/assertions.js';
 import { startTestServer } from '../../support/server.js';
@@ -99,4 +100,18 @@ test('an exchange leaves older debts as they are', async () => {
     [sale.due, (await shop.reread(older)).due],
     ['0.00', '25.00'],
   );
+});
+
+test('a saved return of goods sold at two prices posts at the total that it showed', async () => {
+  const { shop, cable, chen } = await openStockedShop(server);
+  const sale = await shop.sell(chen, [
+    line(cable, 2, { unitPrice: '20' }),
+    line(cable, 2, { unitPrice: '30' }),
+  ]);
+  const draft = await shop.put(
+    `/documents/${randomUUID()}`,
+    shop.draft('sale_return', [line(cable, 3)], { sourceDocumentId: sale.id }),
+  );
+  const posted = await shop.post(`/documents/${draft.id}/post`);
+  assert.deepEqual([draft.total, posted.total], ['80.00', '80.00']);
 });
