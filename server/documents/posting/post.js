@@ -15,6 +15,7 @@ import { effectsOf } from '../types/index.js';
 import { checkPaid } from '../types/money.js';
 import { announceDocument, writeDocument, writeEffects } from '../write.js';
 import { checkComplete } from './checks.js';
+import { checkNotAlreadyCounted } from './lateArrival.js';
 import { checkSources } from './sources.js';
 import { lockState } from './state.js';
 
@@ -47,6 +48,7 @@ async function plan(context, id, draft, stored) {
   checkComplete(document);
   const state = await lockState(context, document, sources);
   const effects = effectsOf(document, state);
+  await checkNotAlreadyCounted(context, document, effects.stock);
   return { document: asPosted(document, state, effects), sources, effects };
 }
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { test } from 'node:test';
+import { afterEach, test } from 'node:test';
 import { createRandom } from '../../../dev/random.js';
 import { sql } from '../../../server/db/sql.js';
 import { assertBooksWhole, assertFields } from '../../support/assertions.js';
@@ -14,6 +14,9 @@ import { jsonSchemaOf, sampleRequest, send, walkedRoutes } from './requests.js';
 const { SEED = 'bad input', TRIES = 3 } = process.env;
 
 const server = await startTestServer();
+
+// So that one test's failed sign-ins do not hold up the next.
+afterEach(() => server.clock.advance({ minutes: 16 }));
 
 const cursorOf = values =>
   Buffer.from(JSON.stringify(values)).toString('base64url');

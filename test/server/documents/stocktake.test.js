@@ -61,6 +61,21 @@ test('a sale that was queued before a count is not taken off twice', async () =>
   assert.equal((await shop.stockOf(cable)).qty, 8);
 });
 
+test('a queued sale whose goods a posted count has written off waits for that count to be voided', async () => {
+  const { shop, cable, chen } = await openStockedShop(server);
+  const queuedAt = now();
+  const sendSale = () => shop.sell(chen, [line(cable, 2)], { queuedAt });
+  const posted = await shop.postDocument('stocktake', [line(cable, 8)]);
+
+  await assert.rejects(sendSale(), { code: 'already_counted', line: 1 });
+  await shop.voidDocument(posted);
+  await sendSale();
+  assert.deepEqual(
+    [(await shop.stockOf(cable)).qty, await stockDifferenceOf(server, shop)],
+    [8, '0.00'],
+  );
+});
+
 test('of two people who count the same shelf, the second must count again', async () => {
   const { shop, cable } = await openStockedShop(server);
   const [first, second] = [
