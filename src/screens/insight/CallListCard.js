@@ -5,8 +5,8 @@ import { useRecord } from '../../api/queries';
 import { ListRow, RowCard } from '../../components/ListRow';
 import { useSession } from '../../store/session';
 
-/** Home's way to the call list. It loads by itself, and only while Home is in front. */
-export function CallListCard() {
+/** The way to the call list, with its best call. It loads by itself, and only while its screen is in front. */
+export function CallListCard({ evenIfEmpty }) {
   const { navigate } = useNavigation();
   const storeId = useSession(session => session.storeId);
   const { data } = useRecord(
@@ -15,13 +15,21 @@ export function CallListCard() {
     { enabled: useIsFocused() },
   );
   const first = data?.items[0];
-  if (!first) return null;
+  if (!first && !evenIfEmpty) return null;
+  const words = first
+    ? {
+        title: `${countOf(data.items.length, 'customer')} worth a call this week`,
+        note: `${first.customer.name}: ${first.summary}`,
+      }
+    : {
+        title: 'This week’s calls',
+        note: 'Whom to call, why, and with what offer',
+      };
   return (
     <RowCard>
       <ListRow
         icon={PhoneCall}
-        title={`${countOf(data.items.length, 'customer')} worth a call this week`}
-        note={`${first.customer.name}: ${first.summary}`}
+        {...words}
         onPress={() => navigate('CallList')}
       />
     </RowCard>

@@ -25,7 +25,7 @@ test('a report says how it was understood, what changed and what drove it', asyn
     ],
   );
   assert.deepEqual(output.split(/(?<=\.)\s+/), [
-    'Net sales came to ¥10,000 for 1 – 31 Dec 2026, up 100% from ¥5,000 for 1 – 30 Nov 2026.',
+    'Net sales came to ¥10,000 in December 2026, up 100% from ¥5,000 in November 2026.',
     'Units sold rose from 3 to 4.',
     'The average price of a unit rose from ¥1,666.67 to ¥2,500.',
     'Shop led with ¥6,000 (60% of the total), followed by Trade (¥3,000) and Online (¥1,000).',
@@ -103,7 +103,7 @@ test('a report is saved, reopened and printed with its chart and table', async (
   const reopened = await sam.get(`/ai/reports/${report.id}`);
   assert.deepEqual(reopened.content, report.content);
   const text = await textOf(await pdfOf(report, sam));
-  assert.match(text, /Net sales came to ¥7,000/);
+  assert.match(text, /Net sales at Riverside came to ¥7,000/);
   assert.match(text, /Frost ¥6,000\sVista ¥1,000/);
   assert.match(text, /Vista ¥1,000 ¥2,000 −50% 1/);
 });

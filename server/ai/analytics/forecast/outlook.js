@@ -5,10 +5,14 @@ import { forecastYear } from './model/forecast.js';
 import { NO_SEASON, YEAR } from './model/season.js';
 import { firstDayOf, monthsIn, withValues } from './months.js';
 
-// An estimate claims three digits of an amount, or tenths of a unit.
+// An estimate claims three digits of an amount, or tenths of a unit. The ends
+// of a range of units are taken `outwards` to whole ones.
 const ROUNDINGS = {
   sales: estimate => toAmount(Math.round(estimate.toPrecision(3))),
-  units: estimate => estimate.toFixed(estimate < 10 ? 1 : 0),
+  units: (estimate, outwards) =>
+    outwards
+      ? String(outwards(estimate))
+      : estimate.toFixed(estimate < 10 ? 1 : 0),
 };
 
 /** The past year and the coming one for a series. The current month is what has been sold plus what its days left should bring. */
@@ -26,17 +30,18 @@ export function outlookOf({ measure, sold, borrowed }, months, today) {
   const soFar = actualIn(current);
 
   function estimates({ index, expected, low, high }) {
-    const written = estimate =>
+    const written = (estimate, outwards) =>
       ROUNDINGS[measure](
         index === current.index
           ? Number(soFar) + estimate * (1 - current.share)
           : estimate,
+        outwards,
       );
     return {
       month: firstDayOf(index),
       expected: written(expected),
-      low: written(low),
-      high: written(high),
+      low: written(low, Math.floor),
+      high: written(high, Math.ceil),
     };
   }
   const january = current.index - (current.index % YEAR);

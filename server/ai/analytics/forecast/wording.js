@@ -1,8 +1,9 @@
 import { formatFigure } from '@nameplate/common/analytics';
 import { formatDate } from '@nameplate/common/dates';
+import { isZero } from '@nameplate/common/money';
+import { formatPercent, sentences } from '@nameplate/common/prose';
 import { countOf } from '@nameplate/common/text';
 import { greatest, least } from 'd3-array';
-import { sentences } from '../prose.js';
 
 const METHODS = {
   none: 'Nothing has been sold yet, so there is nothing to forecast from.',
@@ -15,14 +16,13 @@ const METHODS = {
   seasonal: 'It follows the level, trend and seasonal pattern of past years.',
 };
 
-const percent = fraction => `${Math.round(100 * fraction)}%`;
 const monthName = ({ month }) => formatDate(month, 'MMMM');
 
 function trialWords(accuracy) {
   if (!accuracy)
     return 'There is too little history to test it on, so the range is wide.';
   const { months, error, naiveError } = accuracy;
-  return `Tried a month ahead on your last ${months} months, it was out by ${percent(error)} of what was sold. Simply repeating last year (or last month) was out by ${percent(naiveError)}.`;
+  return `Tried a month ahead on your last ${months} months, it was out by ${formatPercent(error)} of what was sold. Simply repeating last year (or last month) was out by ${formatPercent(naiveError)}.`;
 }
 
 export const describeBasis = ({ method, accuracy, season }) =>
@@ -36,11 +36,13 @@ export const describeBasis = ({ method, accuracy, season }) =>
 
 function outlookWords({ method, measure, coming: [, next] }, currency) {
   if (method === 'none') return METHODS.none;
+  if (isZero(next.high)) return `Expect no sales in ${monthName(next)}.`;
   const [expected, low, high] = [next.expected, next.low, next.high].map(
     figure => formatFigure(measure, figure, currency),
   );
-  const what = measure === 'units' ? 'units' : 'of sales';
-  return `Expect about ${expected} ${what} in ${monthName(next)}, likely between ${low} and ${high}.`;
+  if (measure === 'units')
+    return `Expect ${low} to ${high} units in ${monthName(next)}, or ${expected} on average.`;
+  return `Expect about ${expected} of sales in ${monthName(next)}, likely between ${low} and ${high}.`;
 }
 
 function seasonWords(season) {

@@ -4,9 +4,9 @@ import {
   reportExamples,
 } from '@nameplate/common/analytics';
 import { formatPeriod } from '@nameplate/common/periods';
+import { inWords, sentences } from '@nameplate/common/prose';
 import { listStores } from '../../../company/stores.js';
 import { saveReport } from '../../saved.js';
-import { inWords } from '../prose.js';
 import { report } from '../responses.js';
 import { nameOfStores } from '../sales/stores.js';
 import { readFacts } from './facts.js';
@@ -35,6 +35,17 @@ async function readRequest(context, prompt) {
   }
 }
 
+const namesOf = all => inWords(all.map(({ name }) => name));
+
+/** "for Frost at Riverside", or nothing for all that the user sees. */
+function subjectOf({ user }, { named, storeIds }, place) {
+  const names = Object.values(named).map(namesOf).join(' / ');
+  return sentences(
+    names && `for ${names}`,
+    storeIds.length < user.storeIds.length && `at ${place}`,
+  );
+}
+
 /** How the request was understood, as labels and values. */
 function describe({ named, limit }, facts, place) {
   const { measures, by, order, rows, period, before, isOverTime } = facts;
@@ -50,7 +61,7 @@ function describe({ named, limit }, facts, place) {
     ...Object.fromEntries(
       Object.entries(named).map(([dimension, all]) => [
         DIMENSION_LABELS[dimension],
-        inWords(all.map(({ name }) => name)),
+        namesOf(all),
       ]),
     ),
   }).map(([label, value]) => ({ label, value }));
@@ -67,7 +78,10 @@ export async function writeReport(context, prompt) {
   return saveReport(scoped, {
     kind: 'report',
     prompt,
-    output: writeProse(facts, context.company.currency).join('\n\n'),
+    output: writeProse(
+      { ...facts, subject: subjectOf(context, request, place) },
+      context.company.currency,
+    ),
     content: {
       ...facts,
       title: `${MEASURES[facts.measures[0]].label} by ${DIMENSION_LABELS[facts.by].toLowerCase()}`,

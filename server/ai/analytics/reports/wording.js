@@ -14,10 +14,10 @@ import {
   portion,
   subtract,
 } from '@nameplate/common/money';
-import { formatPeriod } from '@nameplate/common/periods';
+import { inWords, paragraphs, sentences } from '@nameplate/common/prose';
 import { greatest, least } from 'd3-array';
-import { inWords, sentences } from '../prose.js';
 import { daysIn } from '../sales/periods.js';
+import { during } from './periodWording.js';
 
 // Months and quarters differ by this much as a matter of course.
 const USUAL_DAYS_APART = 3;
@@ -27,21 +27,24 @@ const directionOf = ({ now, before }) => compare(now, before);
 const gapOf = ({ now, before }) => abs(subtract(now, before));
 const isNothing = figure => figure === null || isZero(figure);
 
-function headline({ total, measures: [lead], period, before }, write) {
+function headline({ total, measures: [lead], period, before, subject }, write) {
   const pair = total[lead];
-  const earlier = formatPeriod(before);
-  const opening = `${MEASURES[lead].label} came to ${write(lead, pair.now)} for ${formatPeriod(period)}`;
+  const earlier = during(before);
+  const opening = sentences(
+    MEASURES[lead].label,
+    subject,
+    `came to ${write(lead, pair.now)} ${during(period)}`,
+  );
   if (pair.now === null)
-    return `There were no sales for ${formatPeriod(period)} to work out the ${labelOf(lead)} from.`;
-  if (isNothing(pair.before))
-    return `${opening}, with none for ${earlier} to compare.`;
-  if (directionOf(pair) === 0) return `${opening}, the same as for ${earlier}.`;
+    return `There were no sales ${during(period)} to work out the ${labelOf(lead)} from.`;
+  if (isNothing(pair.before)) return `${opening}, against none ${earlier}.`;
+  if (directionOf(pair) === 0) return `${opening}, the same as ${earlier}.`;
   const percent = lead !== 'margin' && percentChange(pair);
   const move = sentences(
     directionOf(pair) > 0 ? 'up' : 'down',
     percent && `${Math.abs(percent)}%`,
   );
-  return `${opening}, ${move} from ${write(lead, pair.before)} for ${earlier}.`;
+  return `${opening}, ${move} from ${write(lead, pair.before)} ${earlier}.`;
 }
 
 function movement(measure, pair, write) {
@@ -87,9 +90,13 @@ function peaks({ rows, by, measures: [lead] }, withFigure) {
     known.filter(row => row.isWhole),
     sizeOf,
   );
-  if (!highest || sizeOf(highest) <= 0) return null;
+  const standsOut = row =>
+    row && !known.some(other => other !== row && sizeOf(other) === sizeOf(row));
+  if (!standsOut(highest) || sizeOf(highest) <= 0) return null;
   const hasLow =
-    lowest && sizeOf(lowest) !== 0 && sizeOf(lowest) < sizeOf(highest);
+    standsOut(lowest) &&
+    sizeOf(lowest) !== 0 &&
+    sizeOf(lowest) < sizeOf(highest);
   return `The highest ${by} was ${withFigure(highest)}${hasLow ? ` and the lowest ${withFigure(lowest)}` : ''}.`;
 }
 
@@ -116,6 +123,8 @@ function leaders(facts, write) {
   if (!first) return null;
   const rest =
     next.length > 0 ? `, followed by ${inWords(next.map(withFigure))}` : '';
+  if ([first, ...next].every(row => isNothing(row[lead].now)))
+    return `${inWords([first, ...next].map(row => row.name))} had no ${labelOf(lead)} at all.`;
   if (order === 'least')
     return `${isCompared(facts) ? 'Of those with sales in either period, the' : 'The'} lowest was ${withFigure(first)}${rest}.`;
   const hasShare =
@@ -129,37 +138,46 @@ function leaders(facts, write) {
 }
 
 function drivers({ total, cause, risers, fallers, order }, write) {
-  if (isNothing(total[cause].before)) return [];
-  const sentence = (groups, direction, noun) =>
-    groups.length > 0 &&
-    `The biggest ${noun}${groups.length > 1 ? 's' : ''} in ${labelOf(cause)} came from ${inWords(
+  if (isNothing(total[cause].before)) return null;
+  const withGaps = (groups, direction) =>
+    inWords(
       groups.map(
         group =>
           `${group.name} (${direction} ${write(cause, gapOf(group[cause]))})`,
       ),
-    )}.`;
+    );
   const both = [
-    sentence(risers, 'up', 'rise'),
-    sentence(fallers, 'down', 'fall'),
-  ];
+    { noun: 'rise', count: risers.length, names: withGaps(risers, 'up') },
+    { noun: 'fall', count: fallers.length, names: withGaps(fallers, 'down') },
+  ].filter(({ count }) => count > 0);
   const isAboutFalls =
     order === 'fall' || (order !== 'rise' && directionOf(total[cause]) < 0);
-  return isAboutFalls ? both.reverse() : both;
+  const [main, other] = isAboutFalls ? both.reverse() : both;
+  return sentences(
+    main &&
+      `The biggest ${main.noun}${main.count > 1 ? 's' : ''} in ${labelOf(cause)} came from ${main.names}.`,
+    other && `${other.names} went the other way.`,
+  );
 }
 
-/** Paragraphs on what changed, what stood out and what drove the change. */
+/**
+ * Paragraphs on what changed, what stood out and what drove the change. Whoever asked
+ * for a ranking gets that first. `facts.subject` says what the figures are limited to.
+ */
 export function writeProse(facts, currency) {
   const write = (measure, figure) => formatFigure(measure, figure, currency);
-  return [
-    sentences(
-      headline(facts, write),
-      unequalLengths(facts),
-      facts.netProfit &&
-        `With fees, other income, expenses and stock differences, profit was ${write('grossProfit', facts.netProfit)}.`,
-      ...otherMeasures(facts, write),
-      pricePerUnit(facts, write),
-    ),
-    leaders(facts, write),
-    sentences(...drivers(facts, write)),
-  ].filter(Boolean);
+  const overall = sentences(
+    headline(facts, write),
+    unequalLengths(facts),
+    facts.netProfit &&
+      `With fees, other income, expenses and stock differences, profit was ${write('grossProfit', facts.netProfit)}.`,
+    ...otherMeasures(facts, write),
+    pricePerUnit(facts, write),
+  );
+  const [ranking, causes] = [leaders(facts, write), drivers(facts, write)];
+  if (['rise', 'fall'].includes(facts.order))
+    return paragraphs(ranking, causes, overall);
+  return facts.order
+    ? paragraphs(ranking, overall, causes)
+    : paragraphs(overall, ranking, causes);
 }

@@ -1,7 +1,7 @@
+import { inWords } from '@nameplate/common/prose';
 import { isHeadquarters } from '@nameplate/common/roles';
 import { listStores } from '../../../company/stores.js';
 import { sql } from '../../../db/sql.js';
-import { inWords } from '../prose.js';
 
 /** What to call the stores in scope. */
 export async function nameOfStores(context) {

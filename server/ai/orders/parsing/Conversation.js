@@ -3,6 +3,7 @@ import { actOf, isProduct } from './intents.js';
 import {
   inFull,
   isLeftOver,
+  perUnitOf,
   pointsAt,
   refinement,
   replacedBy,
@@ -63,7 +64,7 @@ export class Conversation {
   hear(mention) {
     const { phrase, count } = mention;
     if (phrase && !isProduct(mention, this.#catalogue)) return;
-    if (phrase) this.#hearProduct(mention);
+    if (phrase) this.#hearProduct(perUnitOf(this.#topic, mention));
     else if (this.#topic) this.#hearOfTopic(mention);
     if (count && mention.isEach) this.#shareCount(mention);
   }

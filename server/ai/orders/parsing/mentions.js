@@ -66,6 +66,7 @@ function mentionsInClause(tokens, inherited) {
   const clause = {
     isBare: tokens.every(token => !is(token, 'chat', 'described', 'for')),
     isEach: tokens.some(token => is(token, 'each')),
+    isForEach: is(tokens.at(-2), 'for', 'with') && is(tokens.at(-1), 'each'),
   };
   let intent = inherited;
   // The types and keys of what was said since the last cue or mention.

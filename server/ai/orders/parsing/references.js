@@ -1,4 +1,5 @@
 // How a mention points back at what was said before. The `topic` is the item last spoken of.
+import { MAX_QTY } from '@nameplate/common/schemas/fields';
 import { is, isKind, kindOf, termsOf } from '../language/tokens.js';
 
 const LONGEST_REFINED = 20;
@@ -72,4 +73,11 @@ export function replacedBy(terms, { intent, lead, line }, topic, items) {
     item => item.state === 'ordered' && isSameKind(item.terms, terms),
   );
   return alike ?? (isLinked && intent ? topic : undefined);
+}
+
+/** In "3 TVs and two cables for each", the mention counts six. */
+export function perUnitOf(topic, mention) {
+  if (!mention.isForEach || !topic?.qty) return mention;
+  const qty = Math.min((mention.count?.qty ?? 1) * topic.qty, MAX_QTY);
+  return { ...mention, count: { ...mention.count, qty } };
 }

@@ -1,6 +1,7 @@
 import { periodNamed } from '@nameplate/common/periods';
 import { useIsFocused } from '@react-navigation/native';
-import PhoneCall from 'lucide-react-native/icons/phone-call';
+import FileText from 'lucide-react-native/icons/file-text';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useRecord } from '../../../api/queries';
@@ -13,7 +14,14 @@ import { StoreSwitcher } from '../../../components/StoreSwitcher';
 import { useSession } from '../../../store/session';
 import { useFormat } from '../../../utils/useFormat';
 import { QuickCard } from '../../home/QuickCard';
+import { CallListCard } from '../../insight/CallListCard';
 import { Dashboard } from './Dashboard';
+
+const TOOLS = {
+  CustomerInsight: { label: 'Customers', icon: Users },
+  Forecasts: { label: 'Forecast', icon: TrendingUp },
+  Reports: { label: 'Reports', icon: FileText },
+};
 
 export function InsightsScreen({ navigation: { navigate } }) {
   const format = useFormat();
@@ -29,24 +37,18 @@ export function InsightsScreen({ navigation: { navigate } }) {
   );
 
   return (
-    <Screen
-      title="AI insights"
-      secondary={{ label: 'Forecast', onPress: () => navigate('Forecasts') }}
-      primary={{ label: 'Reports', onPress: () => navigate('Reports') }}
-    >
+    <Screen title="AI insights">
       <Page onRefresh={query.refetch}>
         <Row align="stretch">
-          <QuickCard
-            label="Customer insight"
-            icon={Users}
-            onPress={() => navigate('CustomerInsight')}
-          />
-          <QuickCard
-            label="Worth a call"
-            icon={PhoneCall}
-            onPress={() => navigate('CallList')}
-          />
+          {Object.entries(TOOLS).map(([screen, tool]) => (
+            <QuickCard
+              key={screen}
+              {...tool}
+              onPress={() => navigate(screen)}
+            />
+          ))}
         </Row>
+        <CallListCard evenIfEmpty />
         <Column gap="xs">
           <StoreSwitcher />
           <PeriodPicker value={period} onChange={setPeriod} />

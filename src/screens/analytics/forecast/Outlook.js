@@ -1,12 +1,12 @@
 import { MEASURES } from '@nameplate/common/analytics';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
+import { TableRow } from '../../../components/TableRow';
 import { Text } from '../../../components/Text';
 import { Bars } from '../../../components/charts/Bars';
 import { RangeBars } from '../../../components/charts/RangeBars';
 import { useFormat } from '../../../utils/useFormat';
 import { ShortList } from '../ShortList';
-import { TableRow } from '../TableRow';
 import { useFigure } from '../useFigure';
 
 const MONTHS_CHARTED_AHEAD = 6;

@@ -1,4 +1,5 @@
 import { RESTOCK_DAYS, SLOW_MONTHS } from '@nameplate/common/analytics';
+import { dotted } from '@nameplate/common/prose';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -37,12 +38,10 @@ function ProductList({
                 <Column fill>
                   <ListRow
                     title={`${item.name}\u00A0›`}
-                    note={[
+                    note={dotted(
                       `${format.count(item.available)} available`,
                       ...factsOf(item),
-                    ]
-                      .filter(Boolean)
-                      .join(' · ')}
+                    )}
                     aside={null}
                     onPress={() => push('Product', { id: item.productId })}
                   />

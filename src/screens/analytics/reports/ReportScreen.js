@@ -1,11 +1,10 @@
 import { usePdf } from '../../../api/pdf';
 import { Card } from '../../../components/Card';
-import { Fact, Facts } from '../../../components/Facts';
-import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 import { Bars } from '../../../components/charts/Bars';
 import { AnswerScreen } from '../AnswerScreen';
 import { Ranking } from '../Ranking';
+import { ReportHeadline } from './ReportHeadline';
 import { ReportTable } from './ReportTable';
 
 function ReportChart({
@@ -41,14 +40,7 @@ export function ReportScreen({ route: { params } }) {
     <AnswerScreen id={params.id} kind="report" footerFor={footerFor}>
       {({ prompt, output, content }) => (
         <>
-          <SectionTitle>“{prompt}”</SectionTitle>
-          <Card title="Understood as">
-            <Facts>
-              {content.understood.map(fact => (
-                <Fact key={fact.label} {...fact} />
-              ))}
-            </Facts>
-          </Card>
+          <ReportHeadline prompt={prompt} report={content} />
           <Card title="What changed, and why">
             {output.split('\n\n').map(paragraph => (
               <Text key={paragraph} selectable>

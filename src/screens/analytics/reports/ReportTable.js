@@ -2,9 +2,9 @@ import { DIMENSION_LABELS, reportColumns } from '@nameplate/common/analytics';
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Layout';
+import { TableRow } from '../../../components/TableRow';
 import { useSession } from '../../../store/session';
 import { ShortList } from '../ShortList';
-import { TableRow } from '../TableRow';
 
 const SCREENS = { product: 'Product', customer: 'Party' };
 const ROWS_AT_FIRST = 12;

@@ -1,23 +1,8 @@
-import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
-import { Divider, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { Pill } from '../../../components/Pill';
-import { Text } from '../../../components/Text';
+import { TableRow } from '../../../components/TableRow';
 import { useInsightFormat } from '../useInsightFormat';
-
-function TableRow({ label, own, others, isHeading }) {
-  return (
-    <Row>
-      <Text fill>{label}</Text>
-      <Text variant={isHeading ? 'caption' : 'strong'} style={styles.figure}>
-        {own}
-      </Text>
-      <Text variant={isHeading ? 'caption' : 'note'} style={styles.figure}>
-        {others}
-      </Text>
-    </Row>
-  );
-}
 
 /** A segment's figures beside everyone's. */
 export function ComparisonCard({ name, comparison: { segment, everyone } }) {
@@ -34,20 +19,16 @@ export function ComparisonCard({ name, comparison: { segment, everyone } }) {
       title={name}
       aside={<Pill label={format.customers(segment.customers)} />}
     >
-      <TableRow isHeading own="Segment" others="Everyone" />
-      <Divider />
-      {rows.map(([label, field, write]) => (
-        <TableRow
-          key={field}
-          label={label}
-          own={write(segment[field])}
-          others={write(everyone[field])}
-        />
-      ))}
+      <Column>
+        <TableRow isHeader figures={['Segment', 'Everyone']} />
+        {rows.map(([label, field, write]) => (
+          <TableRow
+            key={field}
+            name={label}
+            figures={[segment[field], everyone[field]].map(write)}
+          />
+        ))}
+      </Column>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  figure: { minWidth: '26%', textAlign: 'right' },
-});

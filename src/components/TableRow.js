@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { colors, radius, size, space } from '../../theme';
+import { colors, radius, size, space } from '../theme';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** A `name` and two figures, with any `note` under them. */
 export function TableRow({
@@ -17,7 +17,11 @@ export function TableRow({
   return (
     <Surface
       onPress={onPress}
-      style={[styles.row, isHeader ? styles.header : styles.line]}
+      style={[
+        styles.row,
+        isHeader ? styles.header : styles.line,
+        onPress && styles.target,
+      ]}
     >
       <Row>
         <Text variant={variant('body')} fill>
@@ -44,9 +48,9 @@ const styles = StyleSheet.create({
   },
   header: { borderRadius: radius.control, backgroundColor: colors.page },
   line: {
-    minHeight: size.touch,
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
+  target: { minHeight: size.touch },
   last: { minWidth: '30%' },
 });
