@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { v4 as uuid } from 'uuid';
+import { noteServerDate } from '../store/clock';
 import { isOnline, useConnection } from '../store/connection';
 import { useDevice } from '../store/device';
 import { isCopyCursor } from '../store/replica/paging';
@@ -33,13 +34,14 @@ client.interceptors.request.use(config => {
   const { url, adapter = config.adapter } = useDevice.getState().server;
   if (useSession.getState().token)
     config.headers.Authorization ??= currentAuthorization();
-  return { ...config, baseURL: `${url}/api`, adapter };
+  return { ...config, baseURL: `${url}/api`, adapter, sentAt: Date.now() };
 });
 
 client.interceptors.response.use(
-  response => {
+  ({ data, headers, config }) => {
     useConnection.setState({ isOnline: true });
-    return response.data;
+    noteServerDate(headers.date, config.sentAt);
+    return data;
   },
   ({ response, config }) => {
     // An answer without our code is a proxy's or a Wi-Fi portal's.

@@ -1,3 +1,4 @@
+import { serverNow } from '../store/clock';
 import { isOnline } from '../store/connection';
 import {
   changeEntry,
@@ -46,7 +47,7 @@ export async function postOrQueue(draft) {
       draft,
       place,
       state: 'queued',
-      queuedAt: queuedAt ?? new Date().toISOString(),
+      queuedAt: queuedAt ?? serverNow(),
     });
     if (!isOnline()) return QUEUED;
     const post = () => postInOrder({ draft, place }, queuedAt);

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { serverNow } from './clock';
 import { SeenAnswers } from './SeenAnswers';
 import { Replica } from './replica/Replica';
 import { shelf } from './shelf';
@@ -50,7 +51,7 @@ export function dropCache() {
 /** Takes in a page of `GET /sync`. The cursor is stored only with the pieces that it covers. */
 export async function applyChanges(cache, page) {
   const earlier = page.startsAfresh ? null : useCache.getState().syncedAt;
-  const syncedAt = page.hasMore ? earlier : new Date().toISOString();
+  const syncedAt = page.hasMore ? earlier : serverNow();
   const { replica } = cache;
   replica.apply(page);
   cache.cursor = page.cursor;

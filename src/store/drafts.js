@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { showError } from '../utils/toast';
+import { serverNow } from './clock';
 import { shelf } from './shelf';
 
 const NOTHING = { entries: {}, parties: {}, unanswered: {} };
@@ -62,7 +63,7 @@ export const changeEntry = (id, change) =>
     refusal: undefined,
     waitsFor: undefined,
     ...change,
-    updatedAt: new Date().toISOString(),
+    updatedAt: serverNow(),
   });
 
 /** Also takes it off the queue, where it keeps its place for when it is posted again. */

@@ -1,11 +1,15 @@
 import { formatMoney, groupThousands } from '@nameplate/common/currencies';
 import { formatDate, localDate, localTime } from '@nameplate/common/dates';
+import { formatPercent } from '@nameplate/common/prose';
 import { useMemo } from 'react';
+import { serverNow } from '../store/clock';
 import { useSession } from '../store/session';
+import { zoneKnownAs } from './region';
 
 /** Money in the company's currency, and dates in its time zone. */
 export function useFormat() {
-  const { currency, timeZone } = useSession(session => session.company);
+  const currency = useSession(({ company }) => company.currency);
+  const timeZone = useSession(({ company }) => zoneKnownAs(company.timeZone));
   return useMemo(() => {
     const date = (dateOrInstant, pattern) =>
       formatDate(
@@ -18,10 +22,11 @@ export function useFormat() {
       money: amount => formatMoney(amount, currency),
       shortMoney: amount => formatMoney(amount, currency, { short: true }),
       count: groupThousands,
-      percent: fraction => `${Math.round(fraction * 100)}%`,
+      percent: formatPercent,
+      timeZone,
       date,
       dateTime: instant => date(instant, 'D MMM YYYY, HH:mm'),
-      today: () => localDate(Date.now(), timeZone),
+      today: () => localDate(serverNow(), timeZone),
     };
   }, [currency, timeZone]);
 }

@@ -6,7 +6,6 @@ import { Sheet } from '../../components/Sheet';
 import { DateBox } from '../../components/forms/DateBox';
 import { PickerBox } from '../../components/forms/PickerBox';
 import { useField } from '../../components/forms/fields';
-import { useSession } from '../../store/session';
 import { useFormat } from '../../utils/useFormat';
 import { useToggle } from '../../utils/useToggle';
 import { FIRST_VISIT } from './visitingHours';
@@ -21,9 +20,9 @@ const HALF_HOURS = Array.from({ length: 35 }, (_, index) => {
 
 /** An instant, picked as a date and a time in the company's zone. */
 export function TimeField({ form, name }) {
-  const { timeZone } = useSession(session => session.company);
-  const { value, onChange, error } = useField(form, name);
   const format = useFormat();
+  const { timeZone } = format;
+  const { value, onChange, error } = useField(form, name);
   const sheet = useToggle();
   const [date, time] = value ? localTime(value, timeZone).split('T') : [];
   const set = (day, clock) => onChange(instantAt(`${day}T${clock}`, timeZone));

@@ -8,9 +8,8 @@ import { api } from '../../api/client';
 import { usePdf } from '../../api/pdf';
 import { useRecord } from '../../api/queries';
 import { Card } from '../../components/Card';
-import { Screen } from '../../components/Screen';
+import { FormLoader } from '../../components/forms/FormLoader';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Loaded } from '../../components/States';
 import { StoreChoice, useStoreChoice } from '../../components/StoreChoice';
 import { FormScreen } from '../../components/forms/FormScreen';
 import {
@@ -19,8 +18,10 @@ import {
   TextField,
 } from '../../components/forms/fields';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import { serverNow } from '../../store/clock';
 import { useSession } from '../../store/session';
 import { optionsFrom } from '../../utils/options';
+import { useFormat } from '../../utils/useFormat';
 import { PaperPreview } from './PaperPreview';
 
 const TITLE = 'Printer template';
@@ -30,7 +31,8 @@ const pathOf = store => `/stores/${store.id}/printer-template`;
 
 function TemplateForm({ choice, saved }) {
   const { store } = choice;
-  const company = useSession(session => session.company);
+  const { timeZone } = useFormat();
+  const company = { ...useSession(session => session.company), timeZone };
   const form = useSchemaForm(printerTemplate, saved);
   const template = form.watch();
   const testPage = usePdf(
@@ -86,7 +88,7 @@ function TemplateForm({ choice, saved }) {
         Preview
       </SectionTitle>
       <PaperPreview
-        printout={testPageOf({ company, store, template }, Date.now())}
+        printout={testPageOf({ company, store, template }, serverNow())}
       />
     </FormScreen>
   );
@@ -96,11 +98,11 @@ export function PrinterTemplateScreen() {
   const choice = useStoreChoice();
   // A form starts from what it is first given, so that must not be an old copy.
   const query = useRecord(pathOf(choice.store), undefined, { gcTime: 0 });
-  return query.data ? (
-    <TemplateForm key={choice.store.id} choice={choice} saved={query.data} />
-  ) : (
-    <Screen title={TITLE}>
-      <Loaded query={query} />
-    </Screen>
+  return (
+    <FormLoader title={TITLE} query={query}>
+      {saved => (
+        <TemplateForm key={choice.store.id} choice={choice} saved={saved} />
+      )}
+    </FormLoader>
   );
 }

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { createStore, useStore } from 'zustand';
+import { serverNow } from '../clock';
 import { withFields } from './draft';
 import { stampCounts } from './lines';
 
@@ -15,8 +16,7 @@ export const createEditor = ({ draft, refusal = null }) =>
       const before = get().draft;
       const after = operation(before, ...args);
       if (after === before) return;
-      const now = new Date().toISOString();
-      set({ draft: stampCounts(after, before, now), refusal: null });
+      set({ draft: stampCounts(after, before, serverNow()), refusal: null });
     },
     refuse: error => set({ refusal: error }),
   }));

@@ -38,7 +38,7 @@ export function createServer({ role = 'hq' } = {}) {
     if (switches.isUnreachable)
       throw new AxiosError('Unreachable', AxiosError.ERR_NETWORK, config);
     try {
-      return { status: 200, data: JSON.stringify(answer(config)) };
+      return { status: 200, config, data: JSON.stringify(answer(config)) };
     } catch (error) {
       if (!(error instanceof Refusal)) console.error(error);
       const { status, code, message, place } = error;

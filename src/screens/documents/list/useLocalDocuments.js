@@ -4,6 +4,7 @@ import { fold } from '@nameplate/common/text';
 import { useIsFocused } from '@react-navigation/native';
 import { useDrafts } from '../../../store/drafts';
 import { useSession } from '../../../store/session';
+import { useFormat } from '../../../utils/useFormat';
 
 /** An entry of `useDrafts` in the shape that a DocumentCard takes. */
 function asDocument({ draft, state, refusal, updatedAt }, session) {
@@ -46,6 +47,7 @@ function passes({ lines, ...document }, filters, timeZone) {
 /** This phone's drafts of those `types` that the server's `filters` would let through, newest first. */
 export function useLocalDocuments(types, filters) {
   const session = useSession();
+  const { timeZone } = useFormat();
   // Under the editor, the list does not follow every scan.
   const isFocused = useIsFocused();
   const entries =
@@ -54,6 +56,6 @@ export function useLocalDocuments(types, filters) {
   return Object.values(entries)
     .filter(({ draft }) => types.includes(draft.type))
     .map(entry => asDocument(entry, session))
-    .filter(document => passes(document, filters, session.company.timeZone))
+    .filter(document => passes(document, filters, timeZone))
     .sort((a, b) => b.savedAt.localeCompare(a.savedAt));
 }
