@@ -32,6 +32,19 @@ body {
   overflow: clip !important;
 }
 
+/* The browser's switch is a thin bar. This draws it as a phone does. */
+div:has(> input[role='switch']) {
+  zoom: 1.3;
+
+  > :nth-child(1) {
+    height: 100%;
+  }
+
+  > :nth-child(2) {
+    scale: 0.8;
+  }
+}
+
 #panel {
   display: none;
 }

@@ -5,9 +5,10 @@ import { queryClient } from './queryClient';
 /**
  * A write, after which every screen reloads. `done` is the toast on success. A
  * refusal is a toast, and also marks its field if the `form` has that field.
+ * `button` is the props of a Button that runs it, on the form's values if they pass.
  */
-export const useSave = (write, { done, form, onSuccess, onError } = {}) =>
-  useMutation({
+export function useSave(write, { done, form, onSuccess, onError } = {}) {
+  const saving = useMutation({
     mutationFn: values => write(values),
     onSuccess(answer) {
       form?.reset(form.getValues());
@@ -25,3 +26,7 @@ export const useSave = (write, { done, form, onSuccess, onError } = {}) =>
       onError?.(error);
     },
   });
+  const run = values => saving.mutate(values);
+  const onPress = form ? form.handleSubmit(run) : run;
+  return { ...saving, button: { isBusy: saving.isPending, onPress } };
+}

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, size, space, tones } from '../theme';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Surface } from './Touchable';
 
 export function Banner({
   icon: Icon,
@@ -10,7 +10,6 @@ export function Banner({
   style,
   children,
 }) {
-  const Surface = onPress ? Touchable : View;
   return (
     <Surface
       onPress={onPress}

@@ -7,12 +7,12 @@ export function ButtonPair({ secondary, primary, style }) {
   return (
     <Row align="stretch" style={style}>
       {secondary && (
-        <View style={styles.half}>
+        <View style={styles.rest}>
           <Button kind="outline" fill {...secondary} />
         </View>
       )}
       {primary && (
-        <View style={styles.half}>
+        <View style={secondary ? styles.half : styles.rest}>
           <Button fill {...primary} />
         </View>
       )}
@@ -21,6 +21,7 @@ export function ButtonPair({ secondary, primary, style }) {
 }
 
 const styles = StyleSheet.create({
-  // Equal halves, unless one label needs more.
-  half: { flexGrow: 1, flexShrink: 1, minWidth: '38%' },
+  // Equal halves, unless the main label needs more.
+  half: { flexShrink: 1, minWidth: '48.8%' },
+  rest: { flex: 1, minWidth: '36%' },
 });

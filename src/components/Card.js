@@ -1,12 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, shadows, space, tones } from '../theme';
 import { Row } from './Layout';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Surface } from './Touchable';
 
-/** `aside`, often a Pill, stands opposite the `title`. A card that can be pressed holds no other control. */
-export function Card({ title, aside, tone, onPress, style, children }) {
-  const Surface = onPress ? Touchable : View;
+/**
+ * `lead`, an icon or Avatar, stands before the `title`, and `aside`, often a Pill,
+ * opposite it. A card that can be pressed holds no other control.
+ */
+export function Card({ lead, title, aside, tone, onPress, style, children }) {
   return (
     <Surface
       onPress={onPress}
@@ -18,6 +20,7 @@ export function Card({ title, aside, tone, onPress, style, children }) {
     >
       {Boolean(title) && (
         <Row>
+          {lead}
           <Text variant="strong" fill>
             {title}
           </Text>

@@ -1,18 +1,25 @@
 import { useSave } from '../api/useSave';
 import { Dialog } from './Dialog';
 
-/** A Dialog whose button runs `write`, on the values of its `form` if it has one, and then closes it. */
-export function ConfirmDialog({ write, form, confirmLabel, done, ...dialog }) {
-  const { mutate, isPending } = useSave(write, {
+/**
+ * A Dialog whose button runs `write`, on the values of its `form` if it has one.
+ * Then it closes, shows `done` and gives the answer to `onDone`.
+ */
+export function ConfirmDialog({
+  write,
+  form,
+  confirmLabel = 'Confirm',
+  done,
+  onDone,
+  ...dialog
+}) {
+  const { button } = useSave(write, {
     form,
     done,
-    onSuccess: dialog.toggle.close,
+    onSuccess(answer) {
+      dialog.toggle.close();
+      onDone?.(answer);
+    },
   });
-  const onPress = form ? form.handleSubmit(values => mutate(values)) : mutate;
-  return (
-    <Dialog
-      {...dialog}
-      primary={{ label: confirmLabel, isBusy: isPending, onPress }}
-    />
-  );
+  return <Dialog {...dialog} primary={{ label: confirmLabel, ...button }} />;
 }

@@ -1,6 +1,6 @@
+import { Portal } from '@gorhom/portal';
 import {
   KeyboardAvoidingView,
-  Modal,
   ScrollView,
   StyleSheet,
   View,
@@ -10,11 +10,12 @@ import { ButtonPair } from './ButtonPair';
 import { IconTile } from './IconTile';
 import { Column } from './Layout';
 import { Text } from './Text';
-import { InSheet } from './sheetContext';
+import { useCovering } from './useCovering';
 
 /**
  * A question or result in the middle of the screen. Changing its props takes one
- * dialog from confirm through working (`primary.isBusy`) to done.
+ * dialog from confirm through working (`primary.isBusy`) to done. It is no native
+ * Modal, which would hide the toasts and which iOS shows only one at a time.
  */
 export function Dialog({
   toggle,
@@ -27,15 +28,18 @@ export function Dialog({
   children,
 }) {
   const dismiss = () => !primary.isBusy && toggle.close();
+  useCovering({ isOpen: toggle.isOpen, close: dismiss });
+  if (!toggle.isOpen) return null;
+
   return (
-    <Modal
-      visible={toggle.isOpen}
-      transparent
-      statusBarTranslucent
-      aria-label={title}
-      onRequestClose={dismiss}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <Portal>
+      <KeyboardAvoidingView
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        behavior="padding"
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.centre}
@@ -57,7 +61,7 @@ export function Dialog({
                 </Text>
               )}
             </Column>
-            <InSheet value={false}>{children}</InSheet>
+            {children}
             <ButtonPair
               primary={primary}
               secondary={{
@@ -70,12 +74,12 @@ export function Dialog({
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+  scrim: { backgroundColor: colors.scrim },
   centre: {
     flexGrow: 1,
     padding: space.lg,

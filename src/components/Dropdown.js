@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
   wrong: { borderColor: tones.bad.text },
   disabled: { backgroundColor: colors.field },
   boxOnNavy: {
+    justifyContent: 'flex-start',
     paddingHorizontal: 0,
     borderWidth: 0,
     backgroundColor: colors.navy,
@@ -82,8 +83,8 @@ const styles = StyleSheet.create({
   labelOnNavy: {
     ...typography.heading,
     color: colors.white,
-    flex: undefined,
-    flexShrink: 1,
+    // As wide as its text, so that the arrow stands beside it.
+    flex: -1,
   },
   placeholder: { color: colors.secondary },
   list: {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../theme';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Surface } from './Touchable';
 
 /** Lays Facts out in two columns. */
 export function Facts({ children }) {
@@ -12,9 +12,8 @@ export function Facts({ children }) {
 export function Fact({ label, value, tone, wide, onPress, children }) {
   const hasValue = Boolean(value) || value === 0;
   if (!hasValue && !children) return null;
-  const Cell = onPress ? Touchable : View;
   return (
-    <Cell
+    <Surface
       onPress={onPress}
       style={[styles.cell, wide && styles.wide, onPress && styles.link]}
     >
@@ -26,7 +25,7 @@ export function Fact({ label, value, tone, wide, onPress, children }) {
         </Text>
       )}
       {children}
-    </Cell>
+    </Surface>
   );
 }
 

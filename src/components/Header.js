@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MENU_AREAS } from '../config/areas';
 import { useSession } from '../store/session';
-import { colors, space } from '../theme';
+import { colors, size, space } from '../theme';
 import { useFormat } from '../utils/useFormat';
 import { useToggle } from '../utils/useToggle';
 import { AreaGrid } from './AreaGrid';
@@ -83,9 +83,9 @@ export function Header({ title, action }) {
 
 const styles = StyleSheet.create({
   header: { backgroundColor: colors.navy },
-  brandBand: { minHeight: 52, paddingHorizontal: space.lg },
+  brandBand: { minHeight: size.band, paddingHorizontal: space.lg },
   titleBand: {
-    minHeight: 52,
+    minHeight: size.band,
     gap: 0,
     paddingHorizontal: space.xs,
     backgroundColor: colors.slate,

@@ -1,19 +1,27 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, size, space } from '../theme';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
 import { Column, Divider } from './Layout';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Surface } from './Touchable';
 
-/** A title with a `note` under it, and a `value` or any `aside` at the far end. */
-export function ListRow({ icon, title, note, value, tone, aside, onPress }) {
-  const Surface = onPress ? Touchable : View;
+/** An `icon` or any `lead`, a title with a `note` under it, and a `value` or any `aside` at the far end. */
+export function ListRow({
+  icon,
+  lead,
+  title,
+  note,
+  value,
+  tone,
+  aside,
+  onPress,
+}) {
   return (
     <Surface onPress={onPress} style={styles.row}>
-      {icon && <IconTile icon={icon} side={36} />}
+      {icon ? <IconTile icon={icon} side={size.tile} /> : lead}
       <Column fill>
         <Text variant="strong">{title}</Text>
         {Boolean(note) && <Text variant="caption">{note}</Text>}

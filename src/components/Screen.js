@@ -59,6 +59,8 @@ const styles = StyleSheet.create({
   },
   offline: { paddingHorizontal: space.lg, borderRadius: 0 },
   footer: {
+    borderTopWidth: 1,
+    borderColor: colors.line,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
     paddingBottom: space.md,

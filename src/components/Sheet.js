@@ -5,40 +5,30 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useId, useRef, useState } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, space } from '../theme';
+import { colors, radius, size, space } from '../theme';
+import { ButtonPair } from './ButtonPair';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { InSheet } from './sheetContext';
+import { useCovering } from './useCovering';
 
-const TALL = ['94%'];
+const TALL = ['100%'];
 const SLIDE = { duration: 200 };
 
 const Backdrop = props => (
-  <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    style={[props.style, styles.backdrop]}
+  />
 );
 const Background = ({ style }) => <View style={[style, styles.background]} />;
 
-function useAndroidBack({ isOpen, close }) {
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return undefined;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => listener.remove();
-  }, [isOpen, close]);
-}
-
-function Panel({ toggle: { isOpen, close }, title, tall, children }) {
+function Panel({ toggle: { isOpen, close }, title, tall, buttons, children }) {
   const sheet = useRef(null);
   const insets = useSafeAreaInsets();
   useEffect(() => {
@@ -60,6 +50,7 @@ function Panel({ toggle: { isOpen, close }, title, tall, children }) {
           <IconButton icon={X} label="Close" onPress={close} />
         </Row>
         {tall ? children : <View style={styles.body}>{children}</View>}
+        {buttons && <ButtonPair {...buttons} style={styles.footer} />}
       </View>
     </InSheet>
   );
@@ -77,7 +68,7 @@ function Panel({ toggle: { isOpen, close }, title, tall, children }) {
         enableDynamicSizing={!tall}
         enablePanDownToClose
         snapPoints={tall ? TALL : undefined}
-        topInset={insets.top}
+        topInset={insets.top + size.band}
         animationConfigs={SLIDE}
         keyboardBlurBehavior="restore"
         handleComponent={null}
@@ -99,7 +90,8 @@ function Panel({ toggle: { isOpen, close }, title, tall, children }) {
 
 /**
  * A panel from the bottom, shown while its `toggle` is open. It is as high as its
- * content; a `tall` one fills the screen, for a PagedList.
+ * content; a `tall` one fills the screen, for a PagedList, and may end in a fixed
+ * pair of `buttons`.
  */
 export function Sheet(props) {
   const { isOpen } = props.toggle;
@@ -107,10 +99,9 @@ export function Sheet(props) {
   // gets a panel of its own, which is taken away once it has had time to leave.
   const [panelKey, setPanelKey] = useState(0);
   const id = useId();
-  useAndroidBack(props.toggle);
+  useCovering(props.toggle);
   useEffect(() => {
     if (isOpen) {
-      Keyboard.dismiss();
       setPanelKey(key => key + 1);
       return undefined;
     }
@@ -127,6 +118,7 @@ export function Sheet(props) {
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.text },
   background: {
     borderTopLeftRadius: radius.large,
     borderTopRightRadius: radius.large,
@@ -135,5 +127,6 @@ const styles = StyleSheet.create({
   leaving: { pointerEvents: 'none' },
   tall: { flex: 1 },
   heading: { paddingLeft: space.lg, padding: space.sm },
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.md },
   body: { padding: space.lg, paddingTop: space.xs, gap: space.md },
 });

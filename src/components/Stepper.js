@@ -26,7 +26,8 @@ export function Stepper({ name, value, min = 1, max = MAX_QTY, onChange }) {
     if (/^\d*$/.test(digits)) change(Number(digits), digits);
   }
 
-  const width = 2 * size.touch + Math.max(shown.length, 3) * DIGIT_WIDTH;
+  const width =
+    2 * size.touch + Math.max(shown.length * DIGIT_WIDTH, size.touch);
   const step = { color: colors.white, iconSize: 16 };
   return (
     <Row style={[styles.stepper, { width }]}>

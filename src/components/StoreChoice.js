@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useSession } from '../store/session';
 import { optionsOf } from '../utils/options';
-import { Dropdown } from './Dropdown';
-import { FieldFrame } from './forms/FieldFrame';
+import { SelectBox } from './forms/SelectBox';
 
 /** For a screen that is about one store, even while the app shows all. Give the result to a StoreChoice. */
 export function useStoreChoice() {
@@ -15,14 +14,13 @@ export function useStoreChoice() {
 export function StoreChoice({ stores, store, onChange, lockedBecause }) {
   if (stores.length === 1) return null;
   return (
-    <FieldFrame label="Store" hint={lockedBecause}>
-      <Dropdown
-        label="Store"
-        options={optionsOf(stores)}
-        value={store.id}
-        onChange={onChange}
-        disabled={Boolean(lockedBecause)}
-      />
-    </FieldFrame>
+    <SelectBox
+      label="Store"
+      hint={lockedBecause}
+      options={optionsOf(stores)}
+      value={store.id}
+      onChange={onChange}
+      disabled={Boolean(lockedBecause)}
+    />
   );
 }

@@ -7,12 +7,12 @@ const ALL = { value: 'all', label: 'All stores' };
 /** Chooses the store that the whole app shows. */
 export function StoreSwitcher({ onNavy }) {
   const { stores, storeId } = useSession();
-  if (stores.length === 1 && !onNavy) return null;
+  if (stores.length === 1) return null;
   return (
     <Dropdown
       label="Store"
       onNavy={onNavy}
-      options={[...(stores.length > 1 ? [ALL] : []), ...optionsOf(stores)]}
+      options={[ALL, ...optionsOf(stores)]}
       value={storeId ?? ALL.value}
       onChange={value =>
         updateSession({ storeId: value === ALL.value ? null : value })

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 /** Anything that can be tapped: it has a role, and shows that it is pressed or disabled. */
 export function Touchable({ label, disabled, style, ...props }) {
@@ -14,6 +14,15 @@ export function Touchable({ label, disabled, style, ...props }) {
       ]}
       {...props}
     />
+  );
+}
+
+/** A Touchable if it has an `onPress`, and otherwise a plain View. */
+export function Surface({ onPress, ...props }) {
+  return onPress ? (
+    <Touchable onPress={onPress} {...props} />
+  ) : (
+    <View {...props} />
   );
 }
 

@@ -6,9 +6,12 @@ import Files from 'lucide-react-native/icons/files';
 import House from 'lucide-react-native/icons/house';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import PackageSearch from 'lucide-react-native/icons/package-search';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Route from 'lucide-react-native/icons/route';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Settings from 'lucide-react-native/icons/settings';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -29,6 +32,9 @@ export const MENU_AREAS = [
   ...HOME_AREAS,
   { label: 'Stock lookup', screen: 'StockLookup', icon: PackageSearch },
   { label: 'Serial trace', screen: 'SerialTrace', icon: Route },
+  { label: 'Scan', screen: 'Scanner', icon: ScanBarcode },
+  { label: 'AI order', screen: 'OrderEntry', icon: Sparkles },
+  { label: 'Call list', screen: 'CallList', icon: PhoneCall },
   { label: 'Outbox', screen: 'Outbox', icon: CloudUpload },
   { label: 'Settings', screen: 'Settings', icon: Settings },
 ];

@@ -59,7 +59,13 @@ export const typography = {
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { control: 8, card: 12, large: 16, round: 999 };
-export const size = { touch: 44, button: 48, roundButton: 56 };
+export const size = {
+  tile: 36,
+  touch: 44,
+  button: 48,
+  band: 52,
+  roundButton: 56,
+};
 
 export const shadows = {
   card: { boxShadow: '0 1px 3px rgba(17, 24, 39, 0.12)' },

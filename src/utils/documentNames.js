@@ -5,3 +5,5 @@ export const labelOf = ({ type, isOpening }) =>
 
 /** The label, for the middle of a sentence. */
 export const nounOf = document => labelOf(document).toLowerCase();
+
+export const pluralOf = noun => `${noun.replace(/y$/, 'ie')}s`;

@@ -1,14 +1,14 @@
 import { unique } from '@nameplate/common/lists';
 import { countOf } from '@nameplate/common/text';
 import { useCache } from '../store/cache';
-import { nounOf } from './documentNames';
+import { nounOf, pluralOf } from './documentNames';
 import { useFormat } from './useFormat';
 
 /** "2 sales", or "2 documents" if they are of different types. */
 export function countEntries(entries) {
   const nouns = unique(entries.map(entry => nounOf(entry.draft)));
   const noun = nouns.length === 1 ? nouns[0] : 'document';
-  return countOf(entries.length, noun, `${noun.replace(/y$/, 'ie')}s`);
+  return countOf(entries.length, noun, pluralOf(noun));
 }
 
 /** When the phone's copy was last brought up to date, such as "today, 14:05", or null. */

@@ -5,3 +5,5 @@ export const showSuccess = message =>
 
 export const showError = message =>
   Toast.show({ type: 'error', text1: message, visibilityTime: 6000 });
+
+export const hideToast = () => Toast.hide();

@@ -161,9 +161,14 @@ test('bundles are assembled from scanned parts under made-up serials, and taken 
   const { insideOf } = await shop.trace('P4');
   expect(insideOf.productName).toBe('Starter kit');
 
-  await phone.tap('Back');
-  await phone.tap('Disassembly', 'tab');
-  await phone.tap('New disassembly');
+  await phone.tap('P4');
+  await phone.see('In a bundle');
+  await phone.tap(`${insideOf.serial} Starter kit`);
+  await phone.see('Inside it');
+  await expect(phone.control('button', 'P4 Phone')).toBeVisible();
+
+  await phone.open();
+  await startDocument(phone, 'Disassembly');
   await scanCodes(phone, [insideOf.serial]);
   await postAndView(phone);
   expect((await shop.trace('P4')).insideOf).toBeNull();

@@ -21,6 +21,13 @@ async function queueSale(phone, code, chooseCustomer) {
   await phone.tap('Done');
 }
 
+async function addCustomer(phone, name) {
+  await phone.tap(/^Customer /);
+  await leaveSheet(phone, 'New customer');
+  await phone.fill('Name', name);
+  await leaveSheet(phone, 'Add customer');
+}
+
 async function salesOf(shop) {
   const sales = await shop.list('/documents', { type: 'sale' });
   sales.sort((a, b) => a.number.localeCompare(b.number));
@@ -50,12 +57,7 @@ test('five queued sales post once each and in order, through a drop and a restar
   await signInWithCopy(phone, shop, await shop.hire('sales'));
   await setOffline(phone, true);
 
-  await queueSale(phone, 'A1', async () => {
-    await phone.tap(/^Customer /);
-    await leaveSheet(phone, 'New customer');
-    await phone.fill('Name', 'Zhou Lan');
-    await leaveSheet(phone, 'Add customer');
-  });
+  await queueSale(phone, 'A1', () => addCustomer(phone, 'Zhou Lan'));
   for (const serial of ['A2', 'A3', 'A4', 'A5'])
     await queueSale(phone, serial, () => chooseParty(phone, 'Zhou Lan'));
   await phone.see('5 sales will post when you reconnect');
@@ -176,4 +178,32 @@ test('a sale of goods on a refused purchase waits for that purchase', async ({
   await phone.tap('Try again');
   await phone.see('Nothing is waiting');
   expect(await salesOf(shop)).toHaveLength(1);
+});
+
+test('a contact and a sale that the server fails on are set aside, and go through when tried again', async ({
+  phone,
+}) => {
+  const { shop } = await openStockedShop(server);
+  const fail = route =>
+    route.fulfill({
+      status: 500,
+      json: { code: 'server_error', message: 'The server ran into a problem.' },
+    });
+  await signInWithCopy(phone, shop);
+  await setOffline(phone, true);
+  await queueSale(phone, 'A1', () => chooseParty(phone, 'Chen Yu'));
+  await queueSale(phone, 'A2', () => addCustomer(phone, 'Zhou Lan'));
+
+  await phone.page.route('**/api/parties', fail, { times: 2 });
+  await phone.page.route(POSTING, fail, { times: 2 });
+  await setOffline(phone, false);
+  await phone.tap(/1 sale could not be posted/);
+  await phone.see('This posts once Zhou Lan has gone through.');
+  expect(await serialsSold(shop)).toEqual([]);
+
+  await phone.tap('Try again');
+  await phone.see(/0001 posted/);
+  await phone.tap('Try again');
+  await phone.see('Nothing is waiting');
+  expect(await serialsSold(shop)).toEqual(['A2', 'A1']);
 });

@@ -2,9 +2,6 @@ import { labelPhoto } from '../support/labels.js';
 import { openStockedShop } from '../support/stockedShop.js';
 import { expect, server, test } from './support/fixtures.js';
 
-const showCamera = ({ page }, code) =>
-  page.evaluate(text => window.standIns.scan(text), code);
-
 async function pickPhoto(phone, symbols) {
   const chooser = phone.page.waitForEvent('filechooser');
   await phone.tap('Photo');
@@ -27,18 +24,18 @@ test('Home opens whatever is scanned, by camera, photo or keyboard', async ({
     await expect(phone.control('switch', 'Torch')).toBeChecked();
     const start = Date.now();
     await phone.page.clock.setFixedTime(start);
-    for (const code of ['ZZ-1', 'ZZ-1', 'ZZ-2']) await showCamera(phone, code);
+    for (const code of ['ZZ-1', 'ZZ-1', 'ZZ-2']) await phone.showCamera(code);
     await phone.see('has the code ZZ-2');
     const reads = phone.page.getByText('has the code ZZ-1');
     await expect(reads).toHaveCount(1);
 
     await phone.page.clock.setSystemTime(start + 5000);
-    await showCamera(phone, 'ZZ-1');
+    await phone.showCamera('ZZ-1');
     await expect(reads).toHaveCount(2);
   });
 
   await test.step('a UPC-A barcode read as EAN-13 opens its product', async () => {
-    await showCamera(phone, '0036000291452');
+    await phone.showCamera('0036000291452');
     await phone.see('HDMI cable');
     await phone.tap('Back');
   });

@@ -85,3 +85,43 @@ test('a forgotten password is replaced by code, and then changed in Settings', a
   await phone.see('Forgot password?');
   await phone.signIn({ ...shop, password: 'a third password' });
 });
+
+test('a warehouse is added and renamed, and a withdrawn invite lets nobody in', async ({
+  phone,
+}) => {
+  const shop = await openShop(server);
+  const login = newLogin();
+  await shop.post('/invites', {
+    login,
+    role: 'sales',
+    storeIds: [shop.storeId],
+  });
+  await phone.signIn(shop);
+  await phone.tap('Settings');
+  await phone.tap(/^Warehouses/);
+  await phone.tap('Add a warehouse');
+  await phone.fill('Warehouse name', 'Back rom');
+  await phone.tap('Save');
+  await phone.tap('Back rom');
+  await phone.fill('Warehouse name', 'Back room');
+  await phone.tap('Cancel');
+  await phone.tap('Keep editing');
+  await phone.tap('Save');
+  await phone.see('Back room');
+  await phone.tap('Back');
+
+  await phone.tap(/^Staff and roles/);
+  await phone.tap(new RegExp(`^${login}`));
+  await phone.tap('Withdraw the invite');
+  await phone.see('Headquarters · All stores');
+  await phone.seeNo(login);
+  const code = await server.codeSentTo(login);
+  await expect(
+    shop.post('/auth/join', {
+      login,
+      code,
+      name: 'Sam',
+      password: shop.password,
+    }),
+  ).rejects.toThrow(/code/);
+});

@@ -70,7 +70,7 @@ test('a manager restocks a faulty unit, scraps two cables and sends one back', a
   await phone.tap(/^HDMI cable/);
   await phone.tap('Fewer faulty goods');
   await phone.tap('Scrap');
-  await phone.see('Scrap 2?');
+  await phone.see('Scrap 2 units?');
   await phone.tap('Scrap');
   await phone.see('8 on hand · 7 available');
 
@@ -88,4 +88,26 @@ test('a manager restocks a faulty unit, scraps two cables and sends one back', a
   await phone.tap('Restock');
   await phone.see('Put back on sale');
   expect(await shop.stockOf(tv)).toMatchObject({ available: 2, held: 0 });
+});
+
+test('the first few units lead to all that match, and to all that a customer owns', async ({
+  phone,
+}) => {
+  const { shop, tv, chen } = await openStockedShop(server);
+  const lines = [line(tv, ['TV-1', 'TV-2', 'TV-3', 'TV-4', 'TV-5'])];
+  await shop.buy(lines);
+  await shop.sell(chen, lines);
+  const units = phone.page.getByRole('button', { name: /^TV-/ });
+  await phone.signIn(shop);
+  await phone.tap('Stock lookup');
+  await phone.fill('Name, model, SKU or serial', 'tv');
+  await expect(units).toHaveCount(3);
+  await phone.tap('All matches');
+  await expect(units).toHaveCount(5);
+  await phone.tap(/^TV-5/);
+  await phone.tap(/^Owner Chen Yu/);
+  await expect(units).toHaveCount(4);
+  await phone.tap('All units');
+  await phone.see('Units of Chen Yu');
+  await expect(units).toHaveCount(5);
 });

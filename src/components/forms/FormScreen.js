@@ -19,7 +19,7 @@ export function FormScreen({
   children,
 }) {
   const navigation = useNavigation();
-  const { mutate, data, isPending, isSuccess } = useSave(save, { form, done });
+  const { button, data, isSuccess } = useSave(save, { form, done });
 
   // In an effect, so that the guard has been lifted by then.
   const finish = useEffectEvent(() =>
@@ -33,11 +33,7 @@ export function FormScreen({
     <Screen
       title={title}
       secondary={{ label: 'Cancel', onPress: navigation.goBack }}
-      primary={{
-        label: saveLabel,
-        isBusy: isPending,
-        onPress: form.handleSubmit(values => mutate(values)),
-      }}
+      primary={{ label: saveLabel, ...button }}
     >
       <Page>{children}</Page>
       <DiscardGuard isOn={form.formState.isDirty && !isSuccess} />

@@ -8,7 +8,10 @@ import { Input } from '../Input';
 import { Text } from '../Text';
 import { FieldFrame, fieldStyles } from './FieldFrame';
 
-/** A labelled text input. With an `icon` it is the rounded kind, whose label is its placeholder. */
+/**
+ * A labelled text input. With an `icon` it is the rounded kind, whose label is its
+ * placeholder. `action` is the props of an IconButton at its far end.
+ */
 export function TextBox({
   label,
   hint,
@@ -17,11 +20,18 @@ export function TextBox({
   icon: Icon,
   prefix,
   isSecret,
+  action,
   onBlur,
   ...input
 }) {
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const reveal = {
+    icon: isRevealed ? EyeOff : Eye,
+    label: isRevealed ? 'Hide characters' : 'Show characters',
+    onPress: () => setIsRevealed(!isRevealed),
+  };
+  const button = isSecret ? reveal : action;
   return (
     <FieldFrame label={!Icon && label} hint={hint} error={error} fill={fill}>
       <View
@@ -47,14 +57,8 @@ export function TextBox({
           style={input.multiline && styles.multiline}
           {...input}
         />
-        {isSecret && (
-          <IconButton
-            icon={isRevealed ? EyeOff : Eye}
-            label={isRevealed ? 'Hide characters' : 'Show characters'}
-            color={colors.slate}
-            onPress={() => setIsRevealed(!isRevealed)}
-            style={styles.eye}
-          />
+        {button && (
+          <IconButton color={colors.slate} style={styles.button} {...button} />
         )}
       </View>
     </FieldFrame>
@@ -63,5 +67,5 @@ export function TextBox({
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 88, paddingVertical: space.md, verticalAlign: 'top' },
-  eye: { marginRight: -space.md },
+  button: { marginRight: -space.md },
 });

@@ -1,11 +1,12 @@
 // Controls bound to a form from useSchemaForm. Each takes that `form` and a field `name`.
-import { currencySymbol } from '@nameplate/common/currencies';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useSession } from '../../store/session';
+import { plainAmount } from '../../utils/typedAmount';
 import { ChoiceChips } from '../Chips';
-import { Dropdown } from '../Dropdown';
 import { DateBox } from './DateBox';
 import { FieldFrame } from './FieldFrame';
+import { MoneyBox } from './MoneyBox';
+import { SelectBox } from './SelectBox';
 import { SwitchRow } from './SwitchRow';
 import { TextBox } from './TextBox';
 
@@ -32,14 +33,23 @@ export function TextField({ form, name, parse = text => text, ...box }) {
   );
 }
 
-export function MoneyField(props) {
-  const { currency } = useSession(session => session.company);
+/** The form gets the amount respelled, while the box keeps it as it was typed. */
+export function MoneyField({ form, name, ...box }) {
+  const { value, onChange, error, input } = useField(form, name);
+  const [typed, setTyped] = useState('');
+
+  function type(text) {
+    setTyped(text);
+    onChange(plainAmount(text));
+  }
+
   return (
-    <TextField
-      prefix={currencySymbol(currency)}
-      inputMode="decimal"
-      selectTextOnFocus
-      {...props}
+    <MoneyBox
+      {...input}
+      value={plainAmount(typed) === value ? typed : String(value ?? '')}
+      onChangeText={type}
+      error={error}
+      {...box}
     />
   );
 }
@@ -66,20 +76,8 @@ export function DateField({ form, name, ...box }) {
   return <DateBox {...useField(form, name)} {...box} />;
 }
 
-export function SelectField({ form, name, options, disabled, ...frame }) {
-  const { value, onChange, error } = useField(form, name);
-  return (
-    <FieldFrame error={error} {...frame}>
-      <Dropdown
-        label={frame.label}
-        options={options}
-        value={value}
-        onChange={onChange}
-        hasError={Boolean(error)}
-        disabled={disabled}
-      />
-    </FieldFrame>
-  );
+export function SelectField({ form, name, ...box }) {
+  return <SelectBox {...useField(form, name)} {...box} />;
 }
 
 export function ChoiceField({ form, name, options, ...frame }) {

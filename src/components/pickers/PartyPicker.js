@@ -6,6 +6,7 @@ import { useList } from '../../api/queries';
 import { useSave } from '../../api/useSave';
 import { useSearch } from '../../utils/useSearch';
 import { useToggle } from '../../utils/useToggle';
+import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { Row } from '../Layout';
 import { Sheet } from '../Sheet';
@@ -28,11 +29,7 @@ function QuickPartyForm({ type, searched = '', onAdded }) {
       <TextField form={form} name="name" label="Name" autoCapitalize="words" />
       <TextField form={form} name="phone" label="Phone" inputMode="tel" />
       <TextField form={form} name="address" label="Address" />
-      <Button
-        label={`Add ${type}`}
-        isBusy={save.isPending}
-        onPress={form.handleSubmit(party => save.mutate(party))}
-      />
+      <Button label={`Add ${type}`} {...save.button} />
     </>
   );
 }
@@ -76,7 +73,11 @@ export function PartyPicker({
           title: `No ${type}s yet`,
           message: 'Add the first one above.',
         }}
-        rowOf={party => ({ title: party.name, note: party.phone })}
+        rowOf={party => ({
+          lead: <Avatar name={party.name} />,
+          title: party.name,
+          note: party.phone,
+        })}
         onPick={pick}
       >
         <Row>

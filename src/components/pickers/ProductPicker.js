@@ -3,6 +3,7 @@ import { useList } from '../../api/queries';
 import { availableIn } from '../../utils/stock';
 import { useFormat } from '../../utils/useFormat';
 import { useSearch } from '../../utils/useSearch';
+import { ProductIcon } from '../ProductIcon';
 import { SearchSheet } from './SearchSheet';
 
 /** Picks an active product, showing what is available in `warehouseId` or in all. `filter` adds to the query. */
@@ -33,6 +34,7 @@ export function ProductPicker({
         message: 'Add them under Products.',
       }}
       rowOf={product => ({
+        lead: <ProductIcon product={product} />,
         title: product.name,
         note: `${product.sku} · ${format.count(availableIn(product, warehouseId))} available`,
         value: format.money(product[priceField]),

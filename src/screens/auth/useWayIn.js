@@ -10,15 +10,9 @@ export function useWayIn(path, schema, defaultValues) {
     password: '',
     ...defaultValues,
   });
-  const { mutate, isPending } = useSave(values => api.post(path, values), {
+  const { button } = useSave(values => api.post(path, values), {
     form,
     onSuccess: beginSession,
   });
-  return {
-    form,
-    submit: {
-      isBusy: isPending,
-      onPress: form.handleSubmit(values => mutate(values)),
-    },
-  };
+  return { form, submit: button };
 }

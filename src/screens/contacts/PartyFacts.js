@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Fact, Facts } from '../../components/Facts';
@@ -45,7 +46,7 @@ export function PartyFacts({ party }) {
   );
   const credit = sumOf(party.balances, 'credit');
   return (
-    <Card title={party.name}>
+    <Card lead={<Avatar name={party.name} />} title={party.name}>
       <Facts>
         <Fact label="Phone" value={party.phone} />
         <BalanceFact party={party} />

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 import { useList } from '../../api/queries';
+import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Fact, Facts } from '../../components/Facts';
 import { PagedList } from '../../components/PagedList';
@@ -42,6 +43,7 @@ export function PartyList({ type, q }) {
       >
         {party => (
           <Card
+            lead={<Avatar name={party.name} />}
             title={party.name}
             aside={
               !party.sharedAcrossStores && (

@@ -42,6 +42,14 @@ export function dueLabelOf(document) {
     : 'Still due';
 }
 
+/** What to call the part of a draft's total that something other than money covers. */
+export function offsetLabelOf(draft) {
+  if (isRefunded(draft)) return 'Set against debt or subsidy';
+  const isDeposit =
+    !draft.useCredit && draft.sources[0]?.type !== 'sale_return';
+  return isDeposit ? 'Deposit already paid' : 'Credit used';
+}
+
 export const dueDateLabelOf = ({ type }) =>
   type === 'loan_out' ? 'Due back' : 'Deliver by';
 

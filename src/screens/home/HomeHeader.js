@@ -8,19 +8,28 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
+import { QuickCard } from '../../components/QuickCard';
 import { StoreSwitcher } from '../../components/StoreSwitcher';
+import { Text } from '../../components/Text';
+import { useSession } from '../../store/session';
 import { colors, radius, space } from '../../theme';
-import { QuickCard } from './QuickCard';
 
 export function HomeHeader() {
   const { navigate } = useNavigation();
+  const stores = useSession(session => session.stores);
   return (
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
       <View style={styles.backdrop} />
       <Row style={styles.bar}>
         <Store size={20} color={colors.white} />
         <Column fill>
-          <StoreSwitcher onNavy />
+          {stores.length > 1 ? (
+            <StoreSwitcher onNavy />
+          ) : (
+            <Text variant="heading" color={colors.white} numberOfLines={1}>
+              {stores[0].name}
+            </Text>
+          )}
         </Column>
         <IconButton
           icon={CircleUser}

@@ -1,5 +1,6 @@
 import { capitalise } from '@nameplate/common/text';
 import { sendQueue } from '../../api/queue';
+import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -7,14 +8,17 @@ import { Fact, Facts } from '../../components/Facts';
 import { Row } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import { setLocalParty } from '../../store/drafts';
+import { STATUSES } from '../documents/standing';
 import { DiscardButton } from './DiscardButton';
 
 export function UnsentPartyCard({ party, refusal }) {
-  const status = refusal
-    ? { label: 'Refused', tone: 'bad' }
-    : { label: 'Queued', tone: 'waiting' };
+  const status = refusal ? STATUSES.refused : STATUSES.queued;
   return (
-    <Card title={party.name} aside={<Pill {...status} />}>
+    <Card
+      lead={<Avatar name={party.name} />}
+      title={party.name}
+      aside={<Pill {...status} />}
+    >
       <Facts>
         <Fact label="Type" value={capitalise(party.type)} />
         <Fact label="Phone" value={party.phone} />

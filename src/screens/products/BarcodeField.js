@@ -1,5 +1,4 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { Button } from '../../components/Button';
 import { TextField } from '../../components/forms/fields';
 import { Scanner } from '../../components/scanner/Scanner';
 import { useToggle } from '../../utils/useToggle';
@@ -21,12 +20,11 @@ export function BarcodeField({ form }) {
         label="Barcode"
         autoCapitalize="characters"
         autoCorrect={false}
-      />
-      <Button
-        kind="soft"
-        icon={ScanBarcode}
-        label="Scan the barcode"
-        onPress={scanner.open}
+        action={{
+          icon: ScanBarcode,
+          label: 'Scan the barcode',
+          onPress: scanner.open,
+        }}
       />
       <Scanner toggle={scanner} title="Scan the barcode" onCode={fillIn} />
     </>

@@ -3,6 +3,7 @@ import { Card } from '../../components/Card';
 import { Fact, Facts } from '../../components/Facts';
 import { Row } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
+import { ProductIcon } from '../../components/ProductIcon';
 import { useFormat } from '../../utils/useFormat';
 import { StockPill } from '../stock/StockPill';
 
@@ -18,7 +19,11 @@ export function ProductFacts({ product }) {
   const { cost, warrantyMonths, lowStockLevel } = product;
   const traits = traitsOf(product);
   return (
-    <Card title={product.name} aside={<StockPill product={product} />}>
+    <Card
+      lead={<ProductIcon product={product} />}
+      title={product.name}
+      aside={<StockPill product={product} />}
+    >
       <Facts>
         <Fact
           label={`Price per ${product.unit}`}

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { ChoiceChips } from '../../components/Chips';
 import { Fact, Facts } from '../../components/Facts';
 import { PagedList } from '../../components/PagedList';
+import { ProductIcon } from '../../components/ProductIcon';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { useSession } from '../../store/session';
@@ -62,6 +63,7 @@ export function ProductsScreen({ navigation: { navigate } }) {
       >
         {product => (
           <Card
+            lead={<ProductIcon product={product} />}
             title={product.name}
             aside={<StockPill product={product} />}
             onPress={() => navigate('Product', { id: product.id })}

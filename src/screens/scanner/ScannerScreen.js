@@ -1,6 +1,6 @@
 import { resolveCode } from '../../api/codes';
 import { ScannerView } from '../../components/scanner/ScannerView';
-import { useConnection } from '../../store/connection';
+import { isOnline } from '../../store/connection';
 
 function placeOf({ unit, product, document }) {
   if (unit) return ['SerialTrace', { serial: unit.serial }];
@@ -9,7 +9,7 @@ function placeOf({ unit, product, document }) {
 }
 
 const unknown = code =>
-  useConnection.getState().isOnline
+  isOnline()
     ? `Nothing here has the code ${code}.`
     : `This phone does not know ${code}. Try again when online.`;
 

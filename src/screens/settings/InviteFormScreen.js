@@ -44,8 +44,7 @@ export function InviteFormScreen({ route, navigation }) {
         <Button
           kind="danger"
           label="Withdraw the invite"
-          isBusy={withdrawal.isPending}
-          onPress={withdrawal.mutate}
+          {...withdrawal.button}
         />
       )}
     </FormScreen>

@@ -1,5 +1,6 @@
 import { ROLE_LABELS } from '@nameplate/common/roles';
 import { Fragment } from 'react';
+import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Fact, Facts } from '../../components/Facts';
 import { ListRow, RowCard } from '../../components/ListRow';
@@ -17,7 +18,11 @@ export function SettingsScreen({ navigation: { navigate } }) {
   return (
     <Screen title="Settings">
       <Page>
-        <Card title={user.name} aside={<Pill label={ROLE_LABELS[user.role]} />}>
+        <Card
+          lead={<Avatar name={user.name} />}
+          title={user.name}
+          aside={<Pill label={ROLE_LABELS[user.role]} />}
+        >
           <Facts>
             <Fact label="Company" value={company.name} />
             <Fact label="Works in" value={workplacesOf(user, stores)} />

@@ -1,8 +1,8 @@
 import { ROLE_LABELS } from '@nameplate/common/roles';
 import Mail from 'lucide-react-native/icons/mail';
-import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useList } from '../../api/queries';
+import { Avatar } from '../../components/Avatar';
 import { ListRow, RowCard } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { Pill } from '../../components/Pill';
@@ -37,7 +37,7 @@ export function StaffScreen({ navigation: { navigate } }) {
               {people.map(person => (
                 <ListRow
                   key={person.id}
-                  icon={User}
+                  lead={<Avatar name={person.name} />}
                   title={person.name}
                   note={positionOf(person)}
                   aside={

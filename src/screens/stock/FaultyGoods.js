@@ -1,12 +1,12 @@
+import { countOf } from '@nameplate/common/text';
 import { useNavigation } from '@react-navigation/native';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { api } from '../../api/client';
-import { useSave } from '../../api/useSave';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Row } from '../../components/Layout';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
@@ -32,12 +32,8 @@ const DECISIONS = {
 };
 
 function Decision({ action, line }) {
-  const { label, done, ...look } = DECISIONS[action];
+  const { label, ...wording } = DECISIONS[action];
   const dialog = useToggle();
-  const save = useSave(() => api.post('/stock/faulty', { action, ...line }), {
-    done,
-    onSuccess: dialog.close,
-  });
   return (
     <>
       <Button
@@ -46,11 +42,12 @@ function Decision({ action, line }) {
         label={label}
         onPress={dialog.open}
       />
-      <Dialog
-        {...look}
+      <ConfirmDialog
+        {...wording}
         toggle={dialog}
-        title={`${label} ${line.serials[0] ?? line.qty}?`}
-        primary={{ label, isBusy: save.isPending, onPress: save.mutate }}
+        title={`${label} ${line.serials[0] ?? countOf(line.qty, 'unit')}?`}
+        confirmLabel={label}
+        write={() => api.post('/stock/faulty', { action, ...line })}
       />
     </>
   );

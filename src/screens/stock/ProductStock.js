@@ -1,9 +1,9 @@
 import { isManager } from '@nameplate/common/roles';
 import { useNavigation } from '@react-navigation/native';
-import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import { useRecord } from '../../api/queries';
 import { ListRow, RowCard } from '../../components/ListRow';
 import { Page } from '../../components/Page';
+import { ProductIcon } from '../../components/ProductIcon';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { useSession } from '../../store/session';
@@ -19,7 +19,7 @@ function Summary({ product }) {
     <>
       <RowCard>
         <ListRow
-          icon={Refrigerator}
+          lead={<ProductIcon product={product} />}
           title={product.name}
           note={`${count(product.qty)} on hand · ${count(product.available)} available`}
           onPress={() => navigate('Product', { id: product.id })}

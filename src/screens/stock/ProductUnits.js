@@ -1,3 +1,4 @@
+import { dotted } from '@nameplate/common/prose';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState } from 'react';
 import { useList } from '../../api/queries';
@@ -25,13 +26,11 @@ export function ProductUnits({ productId, onRefresh, children }) {
   const refetch = () => Promise.all([query.refetch(), onRefresh()]);
 
   const whereabouts = unit =>
-    [
+    dotted(
       stores.find(({ id }) => id === unit.storeId)?.name,
       warehouses.find(({ id }) => id === unit.warehouseId)?.name,
       unit.soldAt && format.date(unit.soldAt),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
 
   return (
     <UnitList

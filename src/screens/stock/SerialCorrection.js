@@ -1,9 +1,8 @@
 import { serialOnly } from '@nameplate/common/schemas/stock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { api } from '../../api/client';
-import { useSave } from '../../api/useSave';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { TextField } from '../../components/forms/fields';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { useToggle } from '../../utils/useToggle';
@@ -11,14 +10,6 @@ import { useToggle } from '../../utils/useToggle';
 export function SerialCorrection({ unit, onCorrected }) {
   const dialog = useToggle();
   const form = useSchemaForm(serialOnly, { serial: unit.serial });
-  const save = useSave(body => api.post(`/serials/${unit.id}/correct`, body), {
-    form,
-    done: 'Serial corrected',
-    onSuccess({ serial }) {
-      dialog.close();
-      onCorrected(serial);
-    },
-  });
   return (
     <>
       <Button
@@ -27,16 +18,16 @@ export function SerialCorrection({ unit, onCorrected }) {
         label="Correct a mistyped serial"
         onPress={dialog.open}
       />
-      <Dialog
+      <ConfirmDialog
         toggle={dialog}
         icon={Pencil}
         title="Correct the serial"
         message={`Its documents change too. The history keeps ${unit.serial} and your name.`}
-        primary={{
-          label: 'Correct',
-          isBusy: save.isPending,
-          onPress: form.handleSubmit(body => save.mutate(body)),
-        }}
+        confirmLabel="Correct"
+        form={form}
+        write={body => api.post(`/serials/${unit.id}/correct`, body)}
+        done="Serial corrected"
+        onDone={({ serial }) => onCorrected(serial)}
       >
         <TextField
           form={form}
@@ -45,7 +36,7 @@ export function SerialCorrection({ unit, onCorrected }) {
           autoCapitalize="characters"
           autoCorrect={false}
         />
-      </Dialog>
+      </ConfirmDialog>
     </>
   );
 }

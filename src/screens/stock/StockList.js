@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { ChoiceChips } from '../../components/Chips';
 import { Column } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
+import { ProductIcon } from '../../components/ProductIcon';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -83,6 +84,7 @@ export function StockList({ startsLow }) {
         >
           {product => (
             <Card
+              lead={<ProductIcon product={product} />}
               title={product.name}
               aside={<StockPill product={product} />}
               onPress={() => push('StockLookup', { productId: product.id })}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { Surface } from '../../components/Touchable';
 import { colors, radius, size, space } from '../../theme';
 import { useFormat } from '../../utils/useFormat';
 import { describeEvent } from './events';
@@ -12,7 +12,6 @@ function Moment({ event, isOldest }) {
   const { navigate } = useNavigation();
   const format = useFormat();
   const { icon: Icon, title, detail, link } = describeEvent(event);
-  const Surface = link ? Touchable : View;
   return (
     <Surface onPress={link && (() => navigate(...link))} style={styles.moment}>
       <View style={styles.rail}>

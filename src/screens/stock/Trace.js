@@ -12,6 +12,7 @@ import { FaultyGoods } from './FaultyGoods';
 import { SerialCorrection } from './SerialCorrection';
 import { Timeline } from './Timeline';
 import { UnitFacts } from './UnitFacts';
+import { UnitPlate } from './UnitPlate';
 import { isFaulty } from './units';
 
 function Relatives({ title, units }) {
@@ -50,6 +51,7 @@ export function Trace({ query, onCorrected }) {
     <Loaded query={query}>
       {unit => (
         <Page onRefresh={query.refetch}>
+          <UnitPlate unit={unit} />
           <UnitFacts unit={unit} />
           {manages(unit) && isFaulty(unit) && !unit.parentId && (
             <FaultyGoods goods={unit} />

@@ -1,22 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Fact, Facts } from '../../components/Facts';
-import { ListRow } from '../../components/ListRow';
-import { Pill } from '../../components/Pill';
 import { useFormat } from '../../utils/useFormat';
-import { stateOf, warrantyOf } from './units';
+import { warrantyOf } from './units';
 
 export function UnitFacts({ unit }) {
   const { navigate } = useNavigation();
   const format = useFormat();
   return (
-    <Card style={styles.card}>
-      <ListRow
-        title={`${unit.productName}\u00A0›`}
-        aside={<Pill {...stateOf(unit)} />}
-        onPress={() => navigate('Product', { id: unit.productId })}
-      />
+    <Card>
       <Facts>
         <Fact
           label={unit.status === 'loaned' ? 'On loan to' : 'Owner'}
@@ -38,7 +30,3 @@ export function UnitFacts({ unit }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingTop: 0, gap: 0 },
-});

@@ -1,3 +1,4 @@
+import { dotted } from '@nameplate/common/prose';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Ban from 'lucide-react-native/icons/ban';
 import Bookmark from 'lucide-react-native/icons/bookmark';
@@ -73,8 +74,11 @@ function linkOf({ jobId, documentId }) {
 export const describeEvent = event => ({
   icon: KINDS[event.kind].icon,
   title: titleOf(event),
-  detail: [event.storeName, event.documentNumber, event.jobNumber, event.note]
-    .filter(Boolean)
-    .join(' · '),
+  detail: dotted(
+    event.storeName,
+    event.documentNumber,
+    event.jobNumber,
+    event.note,
+  ),
   link: linkOf(event),
 });

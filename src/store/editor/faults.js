@@ -1,13 +1,23 @@
 import { DOCUMENT_TYPES } from '@nameplate/common/documentTypes';
 import { exceeds, isNegative } from '@nameplate/common/money';
 import { countOf } from '@nameplate/common/text';
+import { availableIn } from '../../utils/stock';
 import { roomIn, takesSerials } from './serials';
 
+/** A shortage matters more than any slip, and only the server can be sure of one. */
+export const mayLackStock = ({ type, warehouseId, lines }) =>
+  DOCUMENT_TYPES[type].serials === 'stock' &&
+  lines.some(
+    ({ product, qty }) =>
+      product.stock && qty > availableIn(product, warehouseId),
+  );
+
 /**
- * A slip that the server would refuse, in the shape of its refusal. Offline that
- * answer would come hours later, when the customer and the goods have gone.
+ * A slip that the server would refuse, in the shape of its refusal. That answer would
+ * come after the confirmation, or offline hours later, when the customer has gone.
  */
 export function faultIn(draft, { lines, total, eligible, due }) {
+  if (lines.length === 0) return { message: 'Add at least one line.' };
   const lacksSerials = line =>
     takesSerials(draft, line.product) && roomIn(line, 'serials') > 0;
   const short =

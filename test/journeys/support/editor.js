@@ -33,8 +33,7 @@ export async function chooseParty(phone, name) {
 
 export async function scanCodes(phone, codes) {
   await phone.tap('Scan');
-  for (const code of codes)
-    await phone.page.evaluate(text => window.standIns.scan(text), code);
+  for (const code of codes) await phone.showCamera(code);
   await phone.tap('Done');
 }
 

@@ -37,6 +37,7 @@ export function phoneOn(page, look = () => {}) {
         .fill(value),
     see: content => expect(text(content).first()).toBeVisible().then(look),
     seeNo: content => expect(text(content)).toHaveCount(0),
+    showCamera: code => page.evaluate(seen => window.standIns.scan(seen), code),
     open: () => page.goto(server.url),
 
     /** Staff hired by a shop share its owner's password. */

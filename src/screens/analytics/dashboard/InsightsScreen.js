@@ -8,12 +8,12 @@ import { useRecord } from '../../../api/queries';
 import { Column, Row } from '../../../components/Layout';
 import { Page } from '../../../components/Page';
 import { PeriodPicker } from '../../../components/PeriodPicker';
+import { QuickCard } from '../../../components/QuickCard';
 import { Screen } from '../../../components/Screen';
 import { Loaded } from '../../../components/States';
 import { StoreSwitcher } from '../../../components/StoreSwitcher';
 import { useSession } from '../../../store/session';
 import { useFormat } from '../../../utils/useFormat';
-import { QuickCard } from '../../home/QuickCard';
 import { CallListCard } from '../../insight/CallListCard';
 import { Dashboard } from './Dashboard';
 

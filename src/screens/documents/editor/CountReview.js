@@ -2,15 +2,11 @@ import { indexBy } from '@nameplate/common/lists';
 import { sumOf } from '@nameplate/common/money';
 import { countOf } from '@nameplate/common/text';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { StyleSheet } from 'react-native';
 import { AmountRow } from '../../../components/AmountRow';
-import { ButtonPair } from '../../../components/ButtonPair';
 import { Card } from '../../../components/Card';
-import { Column } from '../../../components/Layout';
 import { PagedList } from '../../../components/PagedList';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { space } from '../../../theme';
 import { useFormat } from '../../../utils/useFormat';
 import { differs } from '../lines/counts';
 import { DifferenceCard } from './DifferenceCard';
@@ -21,7 +17,15 @@ export function CountReview({ toggle, draft, preview, onDoubt, onAccept }) {
   const counted = indexBy(draft.lines, 'productId');
   const different = preview.lines.filter(line => differs(line.outcome));
   return (
-    <Sheet tall toggle={toggle} title="Review the differences">
+    <Sheet
+      tall
+      toggle={toggle}
+      title="Review the differences"
+      buttons={{
+        secondary: { label: 'Keep counting', onPress: toggle.close },
+        primary: { label: 'Post', onPress: onAccept },
+      }}
+    >
       <PagedList
         query={{ data: different }}
         keyOf={line => line.productId}
@@ -53,16 +57,6 @@ export function CountReview({ toggle, draft, preview, onDoubt, onAccept }) {
           />
         )}
       </PagedList>
-      <Column style={styles.footer}>
-        <ButtonPair
-          secondary={{ label: 'Keep counting', onPress: toggle.close }}
-          primary={{ label: 'Post', onPress: onAccept }}
-        />
-      </Column>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: space.lg, paddingVertical: space.md },
-});

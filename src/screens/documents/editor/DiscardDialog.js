@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { api } from '../../../api/client';
-import { useSave } from '../../../api/useSave';
-import { Dialog } from '../../../components/Dialog';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { removeLocalDraft } from '../../../store/drafts';
 import { sizeOf } from '../standing';
 
@@ -19,23 +18,17 @@ async function discard({ id, isOnServer }) {
 
 export function DiscardDialog({ toggle, draft }) {
   const navigation = useNavigation();
-  const save = useSave(() => discard(draft), {
-    done: 'Draft deleted',
-    onSuccess: () => navigation.goBack(),
-    onError: toggle.close,
-  });
   return (
-    <Dialog
+    <ConfirmDialog
       toggle={toggle}
       icon={Trash}
       tone="bad"
       title="Delete this draft?"
       message={`It has ${sizeOf(draft)}. This cannot be undone.`}
-      primary={{
-        label: 'Delete',
-        isBusy: save.isPending,
-        onPress: save.mutate,
-      }}
+      confirmLabel="Delete"
+      write={() => discard(draft)}
+      done="Draft deleted"
+      onDone={() => navigation.goBack()}
     />
   );
 }

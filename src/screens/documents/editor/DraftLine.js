@@ -1,6 +1,6 @@
 import { DOCUMENT_TYPES, priceFieldOf } from '@nameplate/common/documentTypes';
 import { totalOf } from '@nameplate/common/lists';
-import { isPositive } from '@nameplate/common/money';
+import { isPositive, isZero } from '@nameplate/common/money';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -40,7 +40,7 @@ function useLimitNote({ type, warehouseId, source, line }) {
   return (
     enabled &&
     product.stock &&
-    `${format.count(availableIn(product, warehouseId))} available`
+    `${format.count(availableIn(product, warehouseId))}\u00A0available`
   );
 }
 
@@ -110,7 +110,12 @@ export const DraftLine = memo(function Line(props) {
       }
       aside={<Quantity type={type} line={line} />}
     >
-      <LineTags type={type} line={line} onOpen={onOpen} />
+      <LineTags
+        lacksCost={priceFieldOf(props) === 'cost' && isZero(unitPrice)}
+        type={type}
+        line={line}
+        onOpen={onOpen}
+      />
       <Refusal line={line} seq={seq} />
     </LineFrame>
   );

@@ -1,4 +1,5 @@
 import { DOCUMENT_TYPES, priceFieldOf } from '@nameplate/common/documentTypes';
+import { dotted } from '@nameplate/common/prose';
 import { resolveCode } from '../../../api/codes';
 import { Scanner } from '../../../components/scanner/Scanner';
 import { useEditorStore } from '../../../store/editor';
@@ -22,7 +23,10 @@ async function scanDocument({ draft, edit }, { id, number, type }) {
 export function DraftScanner({ toggle, draft, total }) {
   const store = useEditorStore();
   const format = useFormat();
-  const summary = [sizeOf(draft), priceFieldOf(draft) && format.money(total)];
+  const summary = dotted(
+    sizeOf(draft),
+    priceFieldOf(draft) && format.money(total),
+  );
 
   async function scan(code) {
     const found = await resolveCode(code);
@@ -42,7 +46,7 @@ export function DraftScanner({ toggle, draft, total }) {
     <Scanner
       toggle={toggle}
       title={`Scan into this ${nounOf(draft)}`}
-      summary={summary.filter(Boolean).join(' · ')}
+      summary={summary}
       onCode={scan}
     />
   );

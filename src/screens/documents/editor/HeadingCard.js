@@ -2,6 +2,7 @@ import { DOCUMENT_TYPES } from '@nameplate/common/documentTypes';
 import { capitalise } from '@nameplate/common/text';
 import { Card } from '../../../components/Card';
 import { Facts } from '../../../components/Facts';
+import { SelectBox } from '../../../components/forms/SelectBox';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { PartyPicker } from '../../../components/pickers/PartyPicker';
 import { useDraftField, useEdit } from '../../../store/editor';
@@ -13,7 +14,6 @@ import { NOBODY } from '../standing';
 import { HeadingFact } from './HeadingFact';
 import { PlaceFact, warehouseOptions } from './PlaceFact';
 import { SourceFact } from './SourceFact';
-import { SelectBox } from './controls';
 
 function PartyFact({ draft, partyName }) {
   const edit = useEdit();

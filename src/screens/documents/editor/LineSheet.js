@@ -9,7 +9,7 @@ import { useEdit } from '../../../store/editor';
 import { changeLine, removeLine } from '../../../store/editor/lines';
 import { useFormat } from '../../../utils/useFormat';
 import { ProductLinks } from '../lines/ProductLinks';
-import { AmountBox } from './controls';
+import { AmountBox } from './AmountBox';
 
 function Prices({ draft, line, onChange }) {
   const format = useFormat();

@@ -50,7 +50,7 @@ const mayBeFaulty = (type, product) =>
   (type === 'purchase_return' && !product.serialTracked);
 
 /** A line's serials, its parts' serials, and its marks. */
-export function LineTags({ type, line, onOpen }) {
+export function LineTags({ type, line, lacksCost, onOpen }) {
   const edit = useEdit();
   const { key, product, faulty } = line;
   const isTracked = takesSerials({ type }, product);
@@ -77,6 +77,13 @@ export function LineTags({ type, line, onOpen }) {
           field="componentSerials"
           noun="part serial"
           isOptional={type === 'disassembly'}
+        />
+      )}
+      {lacksCost && (
+        <Tag
+          text="Set the cost"
+          tone="waiting"
+          onPress={() => onOpen({ key })}
         />
       )}
       {mayBeFaulty(type, product) && (

@@ -2,6 +2,7 @@ import { DOCUMENT_TYPES } from '@nameplate/common/documentTypes';
 import { ZERO, isNegative, isPositive, max } from '@nameplate/common/money';
 import { AmountRow } from '../../../components/AmountRow';
 import { Card } from '../../../components/Card';
+import { SelectBox } from '../../../components/forms/SelectBox';
 import { Row } from '../../../components/Layout';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
@@ -11,15 +12,8 @@ import { useSession } from '../../../store/session';
 import { optionsOf } from '../../../utils/options';
 import { useFormat } from '../../../utils/useFormat';
 import { SumRow } from '../lines/SumRow';
-import { dueLabelOf, isRefunded } from '../standing';
-import { AmountBox, SelectBox } from './controls';
-
-function offsetLabelOf(draft) {
-  if (isRefunded(draft)) return 'Set against debt or subsidy';
-  const isDeposit =
-    !draft.useCredit && draft.sources[0]?.type !== 'sale_return';
-  return isDeposit ? 'Deposit already paid' : 'Credit used';
-}
+import { dueLabelOf, offsetLabelOf } from '../standing';
+import { AmountBox } from './AmountBox';
 
 /** What lowers the amount to pay, and what is left over of a credit. */
 function Credits({ draft, figures }) {

@@ -1,5 +1,7 @@
 import { DOCUMENT_TYPES } from '@nameplate/common/documentTypes';
+import { dotted } from '@nameplate/common/prose';
 import { Button } from '../../../components/Button';
+import { SelectBox } from '../../../components/forms/SelectBox';
 import { Sheet } from '../../../components/Sheet';
 import { useEdit } from '../../../store/editor';
 import { movedTo, withFields } from '../../../store/editor/draft';
@@ -7,7 +9,6 @@ import { useSession } from '../../../store/session';
 import { optionsOf } from '../../../utils/options';
 import { useToggle } from '../../../utils/useToggle';
 import { HeadingFact } from './HeadingFact';
-import { SelectBox } from './controls';
 
 /** Warehouses outside the document's store also name their own. */
 export const warehouseOptions = (warehouses, ownStoreId) =>
@@ -25,7 +26,7 @@ export function PlaceFact({ draft }) {
   const warehouse = warehouses.find(({ id }) => id === draft.warehouseId);
   const hasStores = stores.length > 1;
   const isCrossStore = warehouse?.storeId !== draft.storeId;
-  const place = [hasStores && warehouse?.storeName, warehouse?.name];
+  const place = dotted(hasStores && warehouse?.storeName, warehouse?.name);
 
   function chooseStore(storeId) {
     edit(movedTo, ofStore(storeId)[0]);
@@ -37,7 +38,7 @@ export function PlaceFact({ draft }) {
       <HeadingFact
         field="warehouseId"
         label={draft.type === 'transfer' ? 'From' : 'Warehouse'}
-        value={place.filter(Boolean).join(' · ') || 'Choose'}
+        value={place || 'Choose'}
         onPress={sheet.open}
       />
       {isCrossStore && (

@@ -1,4 +1,5 @@
 import { DOCUMENT_TYPES, priceFieldOf } from '@nameplate/common/documentTypes';
+import { dotted } from '@nameplate/common/prose';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -12,7 +13,7 @@ import { Column, Row } from '../../../components/Layout';
 import { labelOf, nounOf } from '../../../utils/documentNames';
 import { useFormat } from '../../../utils/useFormat';
 import { SumRow } from '../lines/SumRow';
-import { dueLabelOf, sizeOf } from '../standing';
+import { dueLabelOf, offsetLabelOf, sizeOf } from '../standing';
 import { useDocumentPdf } from '../useDocumentPdf';
 
 function Sums({ draft, figures }) {
@@ -22,6 +23,8 @@ function Sums({ draft, figures }) {
   return (
     <Column gap="xs">
       <AmountRow isTotal label="Total" value={format.money(figures.total)} />
+      <SumRow isDeducted label="Subsidy" amount={draft.subsidyAmount} />
+      <SumRow isDeducted label={offsetLabelOf(draft)} amount={figures.offset} />
       <SumRow label={paidLabel} amount={figures.paid} />
       <SumRow label="Refund" amount={figures.refund} />
       <SumRow label={dueLabelOf(draft)} amount={figures.due} />
@@ -91,12 +94,12 @@ export function PostDialog({ toggle, draft, figures, post }) {
       toggle={toggle}
       icon={FileCheck}
       title={`Post this ${nounOf(draft)}?`}
-      message={[figures.partyName, sizeOf(draft)].filter(Boolean).join(' · ')}
+      message={dotted(figures.partyName, sizeOf(draft))}
       primary={{
         label: 'Confirm',
-        isBusy: post.isPending,
+
         disabled: figures.isLoading,
-        onPress: post.mutate,
+        ...post.button,
       }}
     >
       <Sums draft={draft} figures={figures} />

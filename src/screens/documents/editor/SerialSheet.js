@@ -88,9 +88,6 @@ function SerialEntry({ toggle, draft, line, field, onScan }) {
         tally={tallyOf(draft, line, field)}
         onTick={() => typed.length === 1 && box.onChangeText('')}
       />
-      <Column style={styles.footer}>
-        <Button label="Done" onPress={toggle.close} />
-      </Column>
     </>
   );
 }
@@ -104,6 +101,7 @@ export function SerialSheet(props) {
       tall
       toggle={toggle}
       title={`${title} of ${line?.product.name}`}
+      buttons={{ primary: { label: 'Done', onPress: toggle.close } }}
     >
       {line && field && <SerialEntry {...props} />}
     </EditorSheet>
@@ -113,5 +111,4 @@ export function SerialSheet(props) {
 const styles = StyleSheet.create({
   tools: { paddingHorizontal: space.lg },
   entry: { maxHeight: 88, paddingVertical: space.md },
-  footer: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

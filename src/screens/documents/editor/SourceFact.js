@@ -1,4 +1,5 @@
 import { DOCUMENT_TYPES } from '@nameplate/common/documentTypes';
+import { dotted } from '@nameplate/common/prose';
 import { useNavigation } from '@react-navigation/native';
 import Files from 'lucide-react-native/icons/files';
 import { useList } from '../../../api/queries';
@@ -54,7 +55,7 @@ function SourcePicker({ draft }) {
         empty={{ icon: Files, title: `No ${noun} to follow` }}
         rowOf={({ number, partyName, savedAt, total }) => ({
           title: number,
-          note: [partyName, format.date(savedAt)].filter(Boolean).join(' · '),
+          note: dotted(partyName, format.date(savedAt)),
           value: format.money(total),
         })}
         onPick={follow}

@@ -5,7 +5,7 @@ import { Row } from '../../../components/Layout';
 import { useDraftField } from '../../../store/editor';
 import { isCount } from '../../../store/editor/lines';
 import { useFormat } from '../../../utils/useFormat';
-import { AmountBox } from './controls';
+import { AmountBox } from './AmountBox';
 
 export function TotalsCard({ draft, figures }) {
   const format = useFormat();

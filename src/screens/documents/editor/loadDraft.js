@@ -51,7 +51,7 @@ async function withGivenLines(draft, lines) {
 }
 
 async function begin(start, today) {
-  const { party, lines, sourceDocumentId, copyOf, isExchange } = start;
+  const { party, lines, sourceDocumentId, copyOf } = start;
   const earlierId = sourceDocumentId ?? copyOf;
   const earlier = earlierId && (await readDocument(earlierId));
 
@@ -62,7 +62,7 @@ async function begin(start, today) {
   );
   if (earlier) draft = (copyOf ? copying : following)(draft, earlier);
   if (party) draft = withParty(draft, party);
-  draft = { ...draft, isExchange, isStoreChosen: Boolean(start.storeId) };
+  draft = { ...draft, isStoreChosen: Boolean(start.storeId) };
   return lines ? withGivenLines(draft, lines) : draft;
 }
 

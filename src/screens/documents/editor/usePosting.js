@@ -3,13 +3,11 @@ import { postOrQueue } from '../../../api/posting';
 import { useSave } from '../../../api/useSave';
 import { useIsOnline } from '../../../store/connection';
 import { useEditorStore } from '../../../store/editor';
-import { faultIn } from '../../../store/editor/faults';
+import { faultIn, mayLackStock } from '../../../store/editor/faults';
 import { needsParty, settled } from '../../../store/editor/figures';
 import { isCount } from '../../../store/editor/lines';
-import { showError } from '../../../utils/toast';
+import { hideToast, showError } from '../../../utils/toast';
 import { previewOf } from './useFigures';
-
-const NO_LINES = { message: 'Add at least one line.' };
 
 /**
  * Leads from the main button to a posted or queued document, through those steps
@@ -36,16 +34,17 @@ export function usePosting(draft, figures) {
   );
 
   function proceed() {
+    // It may still be showing why the last try failed.
+    hideToast();
     if (!isOnline) post.mutate();
     else if (isCount(draft)) review.mutate();
     else setStep('confirm');
   }
 
   function begin() {
-    const fault =
-      draft.lines.length === 0
-        ? NO_LINES
-        : !isOnline && faultIn(draft, figures);
+    const isServersCall =
+      isOnline && (figures.isLoading || mayLackStock(draft));
+    const fault = !isServersCall && faultIn(draft, figures);
     if (fault) {
       showError(fault.message);
       stop(fault);

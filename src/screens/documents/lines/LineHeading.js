@@ -1,3 +1,4 @@
+import { dotted } from '@nameplate/common/prose';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -8,9 +9,7 @@ export function LineHeading({ product, notes, onPress }) {
   return (
     <Touchable onPress={onPress} style={styles.heading}>
       <Text variant="strong">{product.name}</Text>
-      <Text variant="caption">
-        {notes.filter(Boolean).join(' · ') || product.sku}
-      </Text>
+      <Text variant="caption">{dotted(...notes) || product.sku}</Text>
     </Touchable>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { colors, radius, size, tones } from '../../../theme';
+import { colors, radius, size, space, tones } from '../../../theme';
 import { useFormat } from '../../../utils/useFormat';
 
 const SERIALS_SHOWN = 6;
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     minWidth: size.touch,
     maxWidth: '100%',
+    paddingVertical: space.xs,
     justifyContent: 'center',
   },
   tag: {

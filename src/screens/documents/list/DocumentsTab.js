@@ -3,6 +3,7 @@ import { useList } from '../../../api/queries';
 import { PagedList } from '../../../components/PagedList';
 import { Text } from '../../../components/Text';
 import { useSession } from '../../../store/session';
+import { pluralOf } from '../../../utils/documentNames';
 import { DocumentCard } from '../DocumentCard';
 import { useLocalDocuments } from './useLocalDocuments';
 
@@ -52,7 +53,7 @@ export function DocumentsTab({ tab, isShowing, filters, adding }) {
       }
       empty={{
         icon: FilePlus,
-        title: `No ${tab.noun.replace(/y$/, 'ie')}s yet`,
+        title: `No ${pluralOf(tab.noun)} yet`,
         message: tab.about,
         action: { kind: 'outline', ...adding },
       }}

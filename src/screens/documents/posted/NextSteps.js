@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { AreaGrid } from '../../../components/AreaGrid';
 import { Card } from '../../../components/Card';
+import { TileGrid } from '../../../components/TileGrid';
 import { useSession } from '../../../store/session';
 import { useToggle } from '../../../utils/useToggle';
 import { CloseDialog } from './CloseDialog';
@@ -14,21 +14,16 @@ export function NextSteps({ document }) {
     useSession(session => session.user),
   );
   const questions = { close: useToggle(), void: useToggle() };
-
-  function take(label) {
-    const { opens, asks } = steps.find(step => step.label === label);
-    if (asks) questions[asks].open();
-    else navigation.push(...opens);
-  }
+  const tiles = steps.map(({ opens, asks, ...look }) => ({
+    ...look,
+    onPress: asks ? questions[asks].open : () => navigation.push(...opens),
+  }));
 
   if (steps.length === 0) return null;
   return (
     <>
       <Card>
-        <AreaGrid
-          areas={steps.map(step => ({ ...step, screen: step.label }))}
-          onOpen={take}
-        />
+        <TileGrid tiles={tiles} />
       </Card>
       <CloseDialog toggle={questions.close} document={document} />
       <VoidDialog toggle={questions.void} document={document} />

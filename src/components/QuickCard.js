@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { colors, radius, shadows, space } from '../../theme';
+import { colors, radius, shadows, space } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export function QuickCard({ label, icon: Icon, onPress }) {
   return (
