@@ -89,3 +89,26 @@ test('a manager keeps the cash book, and reverses a wrong expense from the profi
   await phone.see('¥999.00');
   expect(await shop.cash()).toBe('3499.00');
 });
+
+test('one store pays another for its goods, and each has its own profit', async ({
+  phone,
+}) => {
+  const { shop, tv } = await openStockedShop(server);
+  const north = await shop.addStore();
+  await shop.postDocument('transfer', [line(tv, ['A1'])], {
+    toWarehouseId: north.warehouseId,
+  });
+  await phone.signIn(shop);
+  await phone.tap('Accounts');
+  await phone.tap(/^Northgate owes Riverside/);
+  await phone.tap('Pay by transfer');
+  await phone.see('Transfer money');
+  await phone.tap('Transfer');
+  await phone.see('Settled');
+  expect(await shop.cash()).toBe('2000.00');
+
+  await phone.tap('Back');
+  await phone.tap('Profit', 'tab');
+  await phone.tap(/^Northgate Sales/);
+  await phone.see('Profit: Northgate');
+});

@@ -59,8 +59,11 @@ export const mayRunOut = accessory => !LASTING_ACCESSORY.test(accessory.name);
 
 const NAMES_SEVERAL = /\band\b|[&/,、和与]/i;
 
-export const applianceNamedIn = text =>
-  APPLIANCES.find(({ pattern }) => pattern.test(text.toLowerCase()));
+/** A "TV with soundbar" is a TV. */
+export function applianceNamedIn(text) {
+  const [head] = text.toLowerCase().split(' with ');
+  return APPLIANCES.find(({ pattern }) => pattern.test(head));
+}
 
 export const applianceInCategory = category =>
   NAMES_SEVERAL.test(category) ? undefined : applianceNamedIn(category);

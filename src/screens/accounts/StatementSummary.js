@@ -11,7 +11,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Fact } from '../../components/Facts';
-import { Row } from '../../components/Layout';
+import { Divider, Row } from '../../components/Layout';
 import { useFormat } from '../../utils/useFormat';
 import { useToggle } from '../../utils/useToggle';
 
@@ -67,6 +67,7 @@ export function StatementSummary({ statement, storeId }) {
         value={party.name}
         onPress={() => navigate('Party', { id: party.id })}
       />
+      <Divider />
       {statementTotals(statement).map(({ amount, ...total }) => (
         <AmountRow key={total.label} value={format.money(amount)} {...total} />
       ))}

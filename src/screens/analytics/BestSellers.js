@@ -15,7 +15,7 @@ export function BestSellers({ title = 'Best sellers', products }) {
           <ListRow
             key={key}
             title={name}
-            note={`${figure('units', units.now)} sold, against ${figure('units', units.before)} before`}
+            note={`${figure('units', units.now)} sold, against ${Number(units.before) ? figure('units', units.before) : 'none'} before`}
             value={figure('sales', sales.now)}
             onPress={() => push('Product', { id: key })}
           />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card';
 import { Fact, Facts } from '../../components/Facts';
 import { Text } from '../../components/Text';
+import { useSession } from '../../store/session';
 import { useFormat } from '../../utils/useFormat';
 import { JobStatusPill } from './JobStatusPill';
 import { Stars } from './Stars';
@@ -10,6 +11,10 @@ import { timeFactOf, titleOf } from './wording';
 export function JobCard({ job }) {
   const navigation = useNavigation();
   const format = useFormat();
+  const showsOneStore = useSession(session => Boolean(session.storeId));
+  const place = showsOneStore
+    ? { label: 'Address', value: job.address }
+    : { label: 'Store', value: job.storeName };
   const remark = job.ratingComment ? `“${job.ratingComment}”` : job.note;
   return (
     <Card
@@ -26,7 +31,7 @@ export function JobCard({ job }) {
             <Stars rating={job.rating} />
           </Fact>
         ) : (
-          <Fact label="Store" value={job.storeName} />
+          <Fact {...place} />
         )}
       </Facts>
       {Boolean(remark) && (

@@ -19,7 +19,7 @@ const TABS = [
   { key: 'all', label: 'All' },
 ];
 
-function JobList({ tab: { status, label }, filters }) {
+function JobList({ tab: { status, label }, filters, onAdd }) {
   const query = useList('/jobs', { ...filters, status });
   return (
     <PagedList
@@ -28,7 +28,9 @@ function JobList({ tab: { status, label }, filters }) {
       empty={{
         icon: Wrench,
         title: status ? `No jobs are ${label.toLowerCase()}` : 'No jobs yet',
-        message: 'Add an installation or repair with the button below.',
+        message:
+          'Installations, repairs and customers’ online requests show here.',
+        action: { label: 'Book a job', onPress: onAdd },
       }}
     >
       {job => <JobCard job={job} />}
@@ -41,6 +43,7 @@ export function JobsScreen({ route, navigation: { navigate } }) {
   const storeId = useSession(session => session.storeId);
   const search = useSearch();
   const [tab, setTab] = useState(status);
+  const add = () => navigate('JobForm', { customer });
   const filters = {
     q: search.q,
     storeId,
@@ -59,12 +62,12 @@ export function JobsScreen({ route, navigation: { navigate } }) {
       roundButton={{
         icon: Plus,
         label: 'New job',
-        onPress: () => navigate('JobForm', { customer }),
+        onPress: add,
       }}
       toolbar={<JobsToolbar search={search} />}
     >
       <Tabs tabs={TABS} value={tab} onChange={setTab}>
-        {shown => <JobList tab={shown} filters={filters} />}
+        {shown => <JobList tab={shown} filters={filters} onAdd={add} />}
       </Tabs>
     </Screen>
   );

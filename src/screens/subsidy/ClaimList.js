@@ -53,7 +53,7 @@ function ClaimCard({ claim }) {
 }
 
 /** The claims that pass a `filter`, under the totals while it lets all of them through. */
-export function ClaimList({ filter, onStage }) {
+export function ClaimList({ filter, onStage, onAdd }) {
   const { status, storeId, q } = filter;
   const claims = useList('/subsidy-orders', filter);
   const showsAll = !status && !q && claims.data?.length > 0;
@@ -66,7 +66,8 @@ export function ClaimList({ filter, onStage }) {
         icon: BadgePercent,
         title: status ? `No ${status} claims` : 'No claims yet',
         message:
-          'Enter a subsidy while making a sale, or tap + to claim on one that is posted.',
+          'Enter a subsidy while making a sale, or claim on one that is posted.',
+        action: { label: 'Choose a sale', onPress: onAdd },
       }}
     >
       {claim => <ClaimCard claim={claim} />}

@@ -43,6 +43,7 @@ export function SubsidiesScreen({ navigation: { navigate } }) {
           <ClaimList
             filter={{ status, storeId, q: search.q }}
             onStage={setTab}
+            onAdd={picker.open}
           />
         )}
       </Tabs>

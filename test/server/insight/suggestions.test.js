@@ -104,7 +104,9 @@ test('an ageing unit is upgraded only with a subsidy, and service lives can be e
 
 test('a warranty is mentioned in its last 30 days only', async () => {
   const { shop } = await openWithChen();
-  const tv = await shop.stock('Vista TV', '2000', { warrantyMonths: 24 });
+  const tv = await shop.stock('TV with soundbar', '2000', {
+    warrantyMonths: 24,
+  });
   for (const date of ['2025-01-06', '2025-01-07', '2025-02-06', '2025-02-07'])
     await shop.sellOn(date, await shop.addCustomer(), [tv]);
   const calls = await shop.list('/ai/calls');
@@ -120,6 +122,7 @@ test('an ending warranty offers only what goes with the unit and is still missin
   const fridge = await shop.stock('Fridge', '2000', { qty: 1 });
   const forTv = { isAccessory: true, qty: 1, fits: [{ productId: tv.id }] };
   const mount = await shop.stock('Wall mount', '100', forTv);
+  await shop.stock('Oak cabinet', '1001', forTv);
   await shop.sellOn(TODAY, await shop.addCustomer('Wu'), [fridge]);
   await shop.sellOn('2026-01-21', chen, [tv, mount]);
   assertFields((await shop.suggestionsFor(chen))[0], {

@@ -29,6 +29,10 @@ export const MESSAGES = {
     ['microwave and toaster, 2 each', '2 microwave, 2 toaster'],
     ['3 65" Vista TVs and a wall mount for each', '3 tv65, 3 mount'],
     ['2 Echo soundbars, two HDMI cables with each', '2 soundbar, 4 hdmi'],
+    [
+      '3 toasters, 2 Echo soundbars with an HDMI for each',
+      '3 toaster, 2 soundbar, 2 hdmi',
+    ],
     ['two black kettles and one white', '2 blackKettle, 1 whiteKettle'],
     ['2 toasters\n1 microwave\n3 toasters', '5 toaster, 1 microwave'],
     ['100 hdmi cables', '100 hdmi'],

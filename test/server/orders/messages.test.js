@@ -24,6 +24,14 @@ for (const [group, cases] of GROUPS) {
   });
 }
 
+test('a line quotes each count that went into it', async () => {
+  const [{ qty, wording }] = await linesIn(
+    '2 toasters, 1 microwave, 3 toasters',
+    shopCatalogue,
+  );
+  assert.deepEqual([qty, wording], [5, '2 toasters … 3 toasters']);
+});
+
 test('any jumble of words gives well-formed lines', async () => {
   const words = GROUPS.flatMap(([, cases]) =>
     cases.flatMap(([message]) => message.match(/\w+|[^\w ]{1,3}/gu)),

@@ -37,7 +37,8 @@ function headline({ total, measures: [lead], period, before, subject }, write) {
   );
   if (pair.now === null)
     return `There were no sales ${during(period)} to work out the ${labelOf(lead)} from.`;
-  if (isNothing(pair.before)) return `${opening}, against none ${earlier}.`;
+  if (pair.before === null || (isZero(pair.before) && !isZero(pair.now)))
+    return `${opening}, against none ${earlier}.`;
   if (directionOf(pair) === 0) return `${opening}, the same as ${earlier}.`;
   const percent = lead !== 'margin' && percentChange(pair);
   const move = sentences(

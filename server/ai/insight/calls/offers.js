@@ -33,7 +33,7 @@ function candidates({ company, storeIds }, wants) {
     select given.index, p.*, ${jsonList(places)} as places
     from ${tableOf(numbered, WANT)}, lateral (
       select * from (
-        select ${FIELDS} from products where ${active} and id = any(given.product_ids)
+        select ${FIELDS} from products where ${active} and id = any(given.product_ids) and price <= coalesce(given.high, price)
         union all
         select ${FIELDS} from products
         where ${active} and category = given.category and price between given.low and given.high

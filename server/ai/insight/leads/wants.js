@@ -1,10 +1,11 @@
 // A want describes a product to offer: one of some `productIds`, or one of a `kind`
-// and `category` priced from `low` to `high`. It is best near `price` and of `brand`.
+// and `category` from a `low` price. It costs no more than `high`, and
+// is best near `price` and of `brand`.
 import { max, median } from 'd3-array';
 import { unitPriceOf } from '../histories.js';
 
 const PRICE_RANGE = { low: 0.6, high: 1.5 };
-const ACCESSORY_SHARE_OF_PRICE = 0.05;
+const ACCESSORY_SHARE_OF_PRICE = { usual: 0.05, most: 0.5 };
 const MOST_NEW_KINDS = 2;
 
 const around = price => ({
@@ -26,7 +27,8 @@ export const accessoryFor = ({ lines }, { product }) => ({
   productIds: product.accessoryIds.filter(
     id => !lines.some(sold => sold.productId === id),
   ),
-  price: product.price * ACCESSORY_SHARE_OF_PRICE,
+  price: product.price * ACCESSORY_SHARE_OF_PRICE.usual,
+  high: product.price * ACCESSORY_SHARE_OF_PRICE.most,
 });
 
 /** Above 1 for someone who pays more than most for the same kinds of appliance. */

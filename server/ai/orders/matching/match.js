@@ -26,7 +26,7 @@ function cluesIn(spellings) {
 }
 
 /** The products that are worth a close look, each with its evidence. */
-export function candidatesFor(allTerms, catalogue) {
+function candidatesFor(allTerms, catalogue) {
   const terms = allTerms.slice(0, MAX_TERMS);
   const wording = { terms, spellings: spellingsOf(terms), kind: kindOf(terms) };
   return catalogue

@@ -28,6 +28,9 @@ function quantityAfter(act, item, { count, turn, intent }) {
 function apply(act, item, mention) {
   if (act === 'ask' && item.state === 'mentioned') item.state = 'asked';
   if (act === 'ask' || act === 'remark') return;
+  // The line quotes every count that its quantity came from.
+  if (item.state === 'ordered' && item.qty && mention.count)
+    item.wording += ` … ${mention.wording}`;
   item.qty = quantityAfter(act, item, mention);
   item.state = item.qty === 0 ? 'mentioned' : 'ordered';
   item.turn = mention.turn;

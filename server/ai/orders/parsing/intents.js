@@ -3,13 +3,13 @@ import { isGoods } from './words.js';
 
 /** Whether a phrase is meant as a product at all, known to the catalogue or not. */
 export function isProduct(
-  { phrase: { terms }, count, intent, lead, isBare },
+  { phrase: { terms }, count, intent, lead, isBare, isForEach },
   catalogue,
 ) {
   const goods = terms.filter(term => isGoods(term, catalogue));
   if (goods.some(term => isKind(term) || is(term, 'code'))) return true;
   // "With 7 programmes" describes the product before it.
-  if (lead.has('with') && count) return false;
+  if (lead.has('with') && count && !isForEach) return false;
   if (goods.length * 2 > terms.length) return true;
   const isWanted = intent === 'want' && !lead.has('chat');
   if (!count) return isWanted && lead.has('cue') && is(terms[0], 'code');

@@ -61,12 +61,16 @@ function intentAfter(intent, cue, lead) {
   return cue;
 }
 
+const endsInForEach = tokens =>
+  is(tokens.at(-3), 'phrase') &&
+  is(tokens.at(-2), 'for', 'with') &&
+  is(tokens.at(-1), 'each');
+
 function mentionsInClause(tokens, inherited) {
   const mentions = [];
   const clause = {
     isBare: tokens.every(token => !is(token, 'chat', 'described', 'for')),
     isEach: tokens.some(token => is(token, 'each')),
-    isForEach: is(tokens.at(-2), 'for', 'with') && is(tokens.at(-1), 'each'),
   };
   let intent = inherited;
   // The types and keys of what was said since the last cue or mention.
@@ -100,6 +104,7 @@ function mentionsInClause(tokens, inherited) {
     intent = undefined;
   }
   const last = mentions.at(-1);
+  if (last) last.isForEach = endsInForEach(tokens);
   if (lead.has('more') && last?.count)
     last.intent = intentAfter(last.intent, 'more', last.lead);
   // A "no" or "sorry" on its own takes back what was said.

@@ -1,7 +1,11 @@
 import { newTransfer } from '@nameplate/common/schemas/accounts';
+import { useNavigation } from '@react-navigation/native';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { api } from '../../../api/client';
 import { useRecord } from '../../../api/queries';
 import { Card } from '../../../components/Card';
+import { Screen } from '../../../components/Screen';
+import { EmptyState } from '../../../components/States';
 import { FormLoader } from '../../../components/forms/FormLoader';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { MoneyField } from '../../../components/forms/fields';
@@ -53,12 +57,33 @@ function TransferForm({ destinations, start }) {
   );
 }
 
+function OnlyOneAccount() {
+  const { replace } = useNavigation();
+  return (
+    <Screen title={TITLE}>
+      <EmptyState
+        icon={Wallet}
+        title="There is only one account"
+        message="A transfer moves money from one account to another."
+        action={{
+          label: 'Add an account',
+          onPress: () => replace('AccountForm'),
+        }}
+      />
+    </Screen>
+  );
+}
+
 export function TransferFormScreen({ route }) {
   return (
     <FormLoader title={TITLE} query={useRecord('/accounts/destinations')}>
-      {({ items }) => (
-        <TransferForm destinations={items} start={route.params} />
-      )}
+      {({ items }) =>
+        items.length > 1 ? (
+          <TransferForm destinations={items} start={route.params} />
+        ) : (
+          <OnlyOneAccount />
+        )
+      }
     </FormLoader>
   );
 }

@@ -1,10 +1,9 @@
 import { formatPeriod } from '@nameplate/common/periods';
-import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { FigureCard } from '../../../components/FigureCard';
 import { SectionTitle } from '../../../components/SectionTitle';
-import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
+import { NoSalesYet } from '../../../components/ai/NoSalesYet';
 import { Lines } from '../../../components/charts/Lines';
 import { chartColors } from '../../../theme';
 import { useFormat } from '../../../utils/useFormat';
@@ -20,7 +19,7 @@ const BREAKDOWNS = Object.entries({
   salespeople: 'By salesperson',
 });
 
-function SalesCard({ dashboard, hasChart }) {
+function SalesCard({ dashboard }) {
   const { before, sales, running } = dashboard;
   const format = useFormat();
   return (
@@ -32,7 +31,7 @@ function SalesCard({ dashboard, hasChart }) {
       <Text variant="caption">
         Against {format.shortMoney(sales.before)} for {formatPeriod(before)}
       </Text>
-      {hasChart && (
+      {running.length > 1 && (
         <Lines
           label={`Running total of sales, reaching ${format.money(sales.now)} against ${format.money(sales.before)}`}
           name="Running total"
@@ -48,41 +47,41 @@ function SalesCard({ dashboard, hasChart }) {
   );
 }
 
+function Breakdowns({ dashboard }) {
+  const shown = BREAKDOWNS.filter(
+    ([field]) => field !== 'stores' || dashboard.stores.length > 1,
+  );
+  return (
+    <>
+      <SectionTitle>Where sales came from</SectionTitle>
+      {shown.map(([field, title], index) => (
+        <Ranking
+          key={field}
+          title={title}
+          groups={dashboard[field]}
+          color={chartColors[index]}
+        />
+      ))}
+    </>
+  );
+}
+
 export function Dashboard({ dashboard }) {
-  const { navigate } = useNavigation();
   const hasSales = dashboard.stores.length > 0;
   return (
     <>
-      <SalesCard
-        dashboard={dashboard}
-        hasChart={hasSales && dashboard.running.length > 1}
-      />
-      <KeyFigures dashboard={dashboard} />
-      <BestSellers products={dashboard.bestSellers} />
       {hasSales ? (
-        <>
-          <SectionTitle>Where sales came from</SectionTitle>
-          {BREAKDOWNS.map(([field, title], index) => (
-            <Ranking
-              key={field}
-              title={title}
-              groups={dashboard[field]}
-              color={chartColors[index]}
-            />
-          ))}
-        </>
+        <SalesCard dashboard={dashboard} />
       ) : (
-        <EmptyState
+        <NoSalesYet
           icon={ChartLine}
           title="No sales in these dates"
           message="Charts appear here as soon as a sale is posted."
-          action={{
-            label: 'New sale',
-            onPress: () =>
-              navigate('DocumentEditor', { start: { type: 'sale' } }),
-          }}
         />
       )}
+      <KeyFigures dashboard={dashboard} />
+      <BestSellers products={dashboard.bestSellers} />
+      {hasSales && <Breakdowns dashboard={dashboard} />}
     </>
   );
 }

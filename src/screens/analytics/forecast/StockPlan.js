@@ -56,9 +56,10 @@ function ProductList({
   );
 }
 
-export function StockPlan({ forecast: { restock, slowStock } }) {
+export function StockPlan({ forecast: { method, restock, slowStock } }) {
   const { push } = useNavigation();
   const format = useFormat();
+  if (method === 'none' && restock.count + slowStock.count === 0) return null;
   return (
     <>
       <ProductList

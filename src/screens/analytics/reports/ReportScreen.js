@@ -7,6 +7,9 @@ import { Ranking } from '../Ranking';
 import { ReportHeadline } from './ReportHeadline';
 import { ReportTable } from './ReportTable';
 
+const hasFigures = ({ rows, measures: [lead] }) =>
+  rows.some(row => Object.values(row[lead]).some(Number));
+
 function ReportChart({
   report: {
     title,
@@ -48,7 +51,7 @@ export function ReportScreen({ route: { params } }) {
               </Text>
             ))}
           </Card>
-          {content.rows.length > 0 && (
+          {hasFigures(content) && (
             <>
               <ReportChart report={content} />
               <ReportTable report={content} />

@@ -1,8 +1,9 @@
 import Users from 'lucide-react-native/icons/users';
 import { useList, useRecord } from '../../../api/queries';
 import { Page } from '../../../components/Page';
-import { EmptyState, Loaded } from '../../../components/States';
+import { Loaded } from '../../../components/States';
 import { StoreSwitcher } from '../../../components/StoreSwitcher';
+import { NoSalesYet } from '../../../components/ai/NoSalesYet';
 import { useSession } from '../../../store/session';
 import { useToggle } from '../../../utils/useToggle';
 import { ScreenWithDefinitions } from '../ScreenWithDefinitions';
@@ -44,15 +45,10 @@ export function OverviewScreen({ navigation: { navigate } }) {
                 />
               </>
             ) : (
-              <EmptyState
+              <NoSalesYet
                 icon={Users}
                 title="No customers have bought yet"
                 message="Name the customer on a sale, and this page learns whom to call, why, and with what offer."
-                action={{
-                  label: 'New sale',
-                  onPress: () =>
-                    navigate('DocumentEditor', { start: { type: 'sale' } }),
-                }}
               />
             )
           }
