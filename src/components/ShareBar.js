@@ -1,15 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { size } from '../theme';
 import { useFormat } from '../utils/useFormat';
 import { Row } from './Layout';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Surface } from './Touchable';
 
 /** A label and a percentage over a bar. */
 export function ShareBar({ label, note, fraction, onPress }) {
   const format = useFormat();
-  const Surface = onPress ? Touchable : View;
   return (
     <Surface onPress={onPress} style={onPress && styles.target}>
       <Row>

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, size, space } from '../theme';
 import { Row } from './Layout';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Surface } from './Touchable';
 
 /** A `name` and two figures, with any `note` under them. */
 export function TableRow({
@@ -12,7 +12,6 @@ export function TableRow({
   isHeader,
   onPress,
 }) {
-  const Surface = onPress ? Touchable : View;
   const variant = usual => (isHeader ? 'tag' : usual);
   return (
     <Surface

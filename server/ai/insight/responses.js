@@ -44,6 +44,7 @@ const pitch = z.object({
     z.object({
       productId: string,
       name: string,
+      category: string,
       price: money,
       merits: string,
       storeId: string,

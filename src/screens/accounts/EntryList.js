@@ -3,11 +3,13 @@ import { isPositive } from '@nameplate/common/money';
 import { dotted } from '@nameplate/common/prose';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { Text } from '../../components/Text';
+import { size } from '../../theme';
 import { useFormat } from '../../utils/useFormat';
-import { useCauseLink } from './causes';
+import { iconOf, useCauseLink } from './causes';
 
 function Entry({ entry, isDebt }) {
   const { date, amount, balance, cause, detail } = entry;
@@ -17,29 +19,30 @@ function Entry({ entry, isDebt }) {
   const about = dotted(!isDebt && cause?.name, detail);
   return (
     <Card onPress={linkTo(cause)}>
-      <Column gap="xs">
-        <Row align="flex-start">
-          <Text variant="strong" fill>
-            {entryTitle(entry)}
-            <Text variant="caption">{`  ${format.date(date)}`}</Text>
-          </Text>
-          <Text variant="strong" tone={isGain && 'good'}>
+      <Row>
+        <IconTile icon={iconOf(cause)} side={size.tile} />
+        <Column fill>
+          <Text variant="strong">{entryTitle(entry)}</Text>
+          {Boolean(about) && <Text variant="caption">{about}</Text>}
+        </Column>
+        <Column>
+          <Text variant="strong" align="right" tone={isGain && 'good'}>
             {isGain && '+'}
             {format.money(amount)}
           </Text>
-        </Row>
-        {Boolean(about) && <Text>{about}</Text>}
-        <Row>
-          <Text variant="caption">
-            {entry.isElsewhere ? 'At another store' : cause?.number}
-          </Text>
           {Boolean(balance) && (
-            <Text variant="caption" align="right" fill>
+            <Text variant="caption" align="right">
               Balance {format.money(balance)}
             </Text>
           )}
-        </Row>
-      </Column>
+        </Column>
+      </Row>
+      <Text variant="caption">
+        {dotted(
+          format.date(date),
+          entry.isElsewhere ? 'At another store' : cause?.number,
+        )}
+      </Text>
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListRow, RowCard } from '../../components/ListRow';
+import { ProductIcon } from '../../components/ProductIcon';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useFigure } from './useFigure';
 
@@ -14,6 +15,7 @@ export function BestSellers({ title = 'Best sellers', products }) {
         {products.map(({ key, name, sales, units }) => (
           <ListRow
             key={key}
+            lead={<ProductIcon product={{ name }} />}
             title={name}
             note={`${figure('units', units.now)} sold, against ${Number(units.before) ? figure('units', units.before) : 'none'} before`}
             value={figure('sales', sales.now)}

@@ -54,9 +54,8 @@ export function usePurchase(subscription) {
 
   const button = (label, action, other) => ({
     label,
-    isBusy: action.isPending,
+    ...action.button,
     disabled: !isOnline || other.isPending,
-    onPress: () => action.mutate(),
   });
   return {
     buttons: {

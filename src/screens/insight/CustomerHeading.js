@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { Avatar } from '../../components/Avatar';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { size, space } from '../../theme';
+import { size } from '../../theme';
 import { StandingPill } from './pills';
 
 /** Heads a card with a customer's name, which opens them, and their standing. */
@@ -11,6 +12,7 @@ export function CustomerHeading({ customer: { id, name, standing }, note }) {
   const { navigate } = useNavigation();
   return (
     <Row>
+      <Avatar name={name} />
       <Touchable onPress={() => navigate('Party', { id })} style={styles.name}>
         <Text variant="heading">{`${name}\u00A0›`}</Text>
         {Boolean(note) && <Text variant="note">{note}</Text>}
@@ -24,7 +26,6 @@ const styles = StyleSheet.create({
   name: {
     flex: 1,
     minHeight: size.touch,
-    marginTop: -space.xs,
     justifyContent: 'center',
   },
 });

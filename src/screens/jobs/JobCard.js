@@ -1,12 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import Plug from 'lucide-react-native/icons/plug';
+import Wrench from 'lucide-react-native/icons/wrench';
 import { Card } from '../../components/Card';
 import { Fact, Facts } from '../../components/Facts';
+import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { useSession } from '../../store/session';
+import { size } from '../../theme';
 import { useFormat } from '../../utils/useFormat';
 import { JobStatusPill } from './JobStatusPill';
 import { Stars } from './Stars';
 import { timeFactOf, titleOf } from './wording';
+
+const ICONS = { install: Plug, repair: Wrench };
 
 export function JobCard({ job }) {
   const navigation = useNavigation();
@@ -18,6 +24,7 @@ export function JobCard({ job }) {
   const remark = job.ratingComment ? `“${job.ratingComment}”` : job.note;
   return (
     <Card
+      lead={<IconTile icon={ICONS[job.type]} side={size.tile} />}
       title={titleOf(job)}
       aside={<JobStatusPill job={job} />}
       onPress={() => navigation.push('Job', { id: job.id })}

@@ -1,4 +1,5 @@
 import { JOB_TYPE_LABELS, canTakeStep } from '@nameplate/common/jobs';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useRecord } from '../../api/queries';
@@ -17,9 +18,14 @@ import { VisitCard } from './VisitCard';
 import { WorkCard } from './WorkCard';
 import { useNextSteps } from './useNextSteps';
 
-function Notices({ job }) {
+function Notices({ job, maySchedule }) {
   return (
     <>
+      {job.status === 'requested' && !maySchedule && (
+        <Banner icon={Hourglass} tone="neutral">
+          A manager will choose the technician and time.
+        </Banner>
+      )}
       {job.objection && (
         <Banner icon={TriangleAlert} tone="bad">
           {job.objection}. Correct the serial or the customer, or cancel the
@@ -60,7 +66,7 @@ export function JobScreen({ route, navigation }) {
       <Loaded query={query}>
         {job => (
           <Page onRefresh={query.refetch}>
-            <Notices job={job} />
+            <Notices job={job} maySchedule={can('schedule')} />
             <WorkCard job={job} />
             <VisitCard job={job} />
             <PhotoStrip

@@ -3,6 +3,7 @@ import { countOf } from '@nameplate/common/text';
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet } from 'react-native';
 import { useList } from '../../api/queries';
+import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
@@ -57,6 +58,7 @@ export function RatingsScreen({ navigation }) {
       >
         {technician => (
           <Card
+            lead={<Avatar name={technician.name} />}
             title={technician.name}
             aside={
               <Text variant="caption">

@@ -1,6 +1,5 @@
 import { dispatch } from '@nameplate/common/schemas/jobs';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
 import { api } from '../../api/client';
 import { useRecord } from '../../api/queries';
 import { Card } from '../../components/Card';
@@ -10,7 +9,8 @@ import { Text } from '../../components/Text';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { ChoiceField } from '../../components/forms/fields';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
-import { useSession } from '../../store/session';
+import { serverNow } from '../../store/clock';
+import { useFormat } from '../../utils/useFormat';
 import { TechnicianField } from './TechnicianField';
 import { TimeField } from './TimeField';
 import { nextVisitingHour } from './visitingHours';
@@ -23,11 +23,10 @@ const DURATIONS = [
 
 export function ScheduleJobScreen({ route }) {
   const { job } = route.params;
-  const { timeZone } = useSession(session => session.company);
-  const [firstOffer] = useState(() => nextVisitingHour(Date.now(), timeZone));
+  const { timeZone } = useFormat();
   const form = useSchemaForm(dispatch, {
     technicianId: job.technicianId,
-    scheduledAt: job.scheduledAt ?? firstOffer,
+    scheduledAt: job.scheduledAt ?? nextVisitingHour(serverNow(), timeZone),
     minutes: job.minutes,
   });
   const { scheduledAt, minutes } = form.watch();

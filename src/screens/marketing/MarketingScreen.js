@@ -1,28 +1,24 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import PencilOff from 'lucide-react-native/icons/pencil-off';
-import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { DiscardGuard } from '../../components/DiscardGuard';
-import { Page } from '../../components/Page';
-import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
-import { Tabs } from '../../components/Tabs';
-import { AllowanceNote } from '../../components/ai/AllowanceNote';
-import { SavedList } from '../../components/ai/SavedList';
+import { AskingScreen } from '../../components/ai/AskingScreen';
 import { useIsOnline } from '../../store/connection';
 import { useToggle } from '../../utils/useToggle';
 import { BriefCard } from './BriefCard';
 import { DraftCard } from './DraftCard';
 import { useCopywriter } from './useCopywriter';
 
-const TABS = [
-  { key: 'write', label: 'Write' },
-  { key: 'saved', label: 'Saved texts' },
-];
+const NOT_ASKED = {
+  icon: Megaphone,
+  title: 'Words that sell it',
+  message:
+    'Written from the product’s own price, warranty, subsidy and accessories.',
+};
 
 export function MarketingScreen({ navigation, route }) {
   const isOnline = useIsOnline();
-  const [tab, setTab] = useState('write');
   const replacing = useToggle();
   const { brief, changeBrief, draft, edit, writing, saving } = useCopywriter(
     route.params,
@@ -42,47 +38,26 @@ export function MarketingScreen({ navigation, route }) {
   const save = draft && {
     label: draft.state === 'saved' ? 'Saved' : 'Save',
     disabled: draft.state === 'saved' || !draft.text.trim(),
-    isBusy: saving.isPending,
-    onPress: saving.mutate,
+    ...saving.button,
   };
   const footer = draft
     ? { secondary: generate, primary: save }
     : { primary: generate };
 
-  const pages = {
-    saved: (
-      <SavedList
-        kind="marketing"
-        onOpen={id => navigation.navigate('MarketingText', { id })}
-        empty={{
-          title: 'No saved texts yet',
-          message: 'What you save is kept here, for your colleagues too.',
-          action: { label: 'Write one', onPress: () => setTab('write') },
-        }}
-      />
-    ),
-    write: (
-      <Page>
-        <BriefCard brief={brief} onChange={changeBrief} />
-        {draft ? (
-          <DraftCard draft={draft} onEdit={edit} />
-        ) : (
-          <EmptyState
-            icon={Megaphone}
-            title="Words that sell it"
-            message="Written from the product’s own price, warranty, subsidy and accessories."
-          />
-        )}
-        <AllowanceNote />
-      </Page>
-    ),
-  };
-
   return (
-    <Screen title="AI marketing" {...(tab === 'write' && footer)}>
-      <Tabs tabs={TABS} value={tab} onChange={setTab}>
-        {({ key }) => pages[key]}
-      </Tabs>
+    <AskingScreen
+      title="AI marketing"
+      kind="marketing"
+      noun="text"
+      footer={footer}
+      onOpen={id => navigation.navigate('MarketingText', { id })}
+    >
+      <BriefCard brief={brief} onChange={changeBrief} />
+      {draft ? (
+        <DraftCard draft={draft} onEdit={edit} />
+      ) : (
+        <EmptyState {...NOT_ASKED} />
+      )}
       <Dialog
         toggle={replacing}
         icon={PencilOff}
@@ -92,6 +67,6 @@ export function MarketingScreen({ navigation, route }) {
         primary={{ label: 'Replace', onPress: write }}
       />
       <DiscardGuard isOn={isEdited} />
-    </Screen>
+    </AskingScreen>
   );
 }

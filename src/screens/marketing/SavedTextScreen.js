@@ -2,13 +2,13 @@ import {
   MARKETING_TONES,
   MARKETING_TYPES,
 } from '@nameplate/common/schemas/marketing';
-import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import Share from 'lucide-react-native/icons/share-2';
 import { useRecord } from '../../api/queries';
 import { Card } from '../../components/Card';
 import { ListRow, RowCard } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { Pill } from '../../components/Pill';
+import { ProductIcon } from '../../components/ProductIcon';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
@@ -35,7 +35,7 @@ export function SavedTextScreen({ navigation: { push }, route }) {
           <Page>
             <RowCard>
               <ListRow
-                icon={Refrigerator}
+                lead={<ProductIcon product={product} />}
                 title={product.name}
                 onPress={() => push('Product', { id: product.id })}
               />

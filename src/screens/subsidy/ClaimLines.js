@@ -3,6 +3,7 @@ import Barcode from 'lucide-react-native/icons/barcode';
 import { Chip, ChipRow } from '../../components/Chips';
 import { Column } from '../../components/Layout';
 import { ListRow, RowCard } from '../../components/ListRow';
+import { ProductIcon } from '../../components/ProductIcon';
 import { useFormat } from '../../utils/useFormat';
 
 function SerialChips({ serials }) {
@@ -31,6 +32,7 @@ export function ClaimLines({ lines }) {
         ({ seq, productId, name, subsidyCategory, amount, serials }) => (
           <Column key={seq}>
             <ListRow
+              lead={<ProductIcon product={{ name }} />}
               title={name}
               note={subsidyCategory}
               value={format.money(amount)}

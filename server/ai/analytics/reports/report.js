@@ -13,7 +13,7 @@ import { readFacts } from './facts.js';
 import { NOT_UNDERSTOOD } from './language/misunderstood.js';
 import { readNames } from './language/names.js';
 import { understand } from './language/understand.js';
-import { writeProse } from './wording.js';
+import { writeProse } from './wording/prose.js';
 
 const ORDER_WORDS = {
   most: 'highest',

@@ -1,9 +1,8 @@
 import { ZERO, isZero } from '@nameplate/common/money';
 import { useState } from 'react';
 import { useRecord } from '../../../api/queries';
-import { Dropdown } from '../../../components/Dropdown';
-import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { FormLoader } from '../../../components/forms/FormLoader';
+import { SelectBox } from '../../../components/forms/SelectBox';
 import { useFormat } from '../../../utils/useFormat';
 import { PaymentForm } from './PaymentForm';
 import { useActiveStores } from './fields';
@@ -42,14 +41,13 @@ function AtStore({ party, start }) {
           documentId={start.documentId}
         >
           {stores.length > 1 && (
-            <FieldFrame label="Store" hint="Each store keeps its own balance.">
-              <Dropdown
-                label="Store"
-                options={options}
-                value={storeId}
-                onChange={setStoreId}
-              />
-            </FieldFrame>
+            <SelectBox
+              label="Store"
+              hint="Each store keeps its own balance."
+              options={options}
+              value={storeId}
+              onChange={setStoreId}
+            />
           )}
         </PaymentForm>
       )}

@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useList, useRecord } from '../../../api/queries';
+import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { ChoiceChips } from '../../../components/Chips';
 import { Fact, Facts } from '../../../components/Facts';
@@ -56,6 +57,7 @@ function DebtCard({ debt: { id, name, phone, owed, credit, owedSince } }) {
   const ifAny = amount => isPositive(amount) && format.money(amount);
   return (
     <Card
+      lead={<Avatar name={name} />}
       title={name}
       aside={<AgePill since={owedSince} />}
       onPress={() => navigate('Statement', { partyId: id, since: owedSince })}

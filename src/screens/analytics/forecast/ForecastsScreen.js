@@ -6,11 +6,12 @@ import { useState } from 'react';
 import { Card } from '../../../components/Card';
 import { ChoiceChips } from '../../../components/Chips';
 import { ListRow, RowCard } from '../../../components/ListRow';
+import { StoreSwitcher } from '../../../components/StoreSwitcher';
+import { AskingScreen } from '../../../components/ai/AskingScreen';
 import { PickerBox } from '../../../components/forms/PickerBox';
 import { ProductPicker } from '../../../components/pickers/ProductPicker';
 import { optionsFrom } from '../../../utils/options';
 import { useToggle } from '../../../utils/useToggle';
-import { AskingScreen } from '../AskingScreen';
 import { useAsking } from '../useAsking';
 import { CategoryBox } from './CategoryBox';
 
@@ -36,13 +37,10 @@ export function ForecastsScreen() {
     <AskingScreen
       title="AI forecast"
       kind="forecast"
-      asking={asking}
-      ask={{
-        label: 'Make the forecast',
-        disabled: !subject,
-        onPress: () => asking.mutate(subject),
-      }}
+      onOpen={asking.open}
+      footer={{ primary: asking.buttonFor('Make the forecast', subject) }}
     >
+      <StoreSwitcher />
       <Card title="What to forecast">
         <ChoiceChips wrap options={SCOPES} value={scope} onChange={setScope} />
         {scope === 'category' && (

@@ -3,16 +3,18 @@ import { MAX_PROMPT_LENGTH } from '@nameplate/common/schemas/analytics';
 import { useState } from 'react';
 import { Card } from '../../../components/Card';
 import { ChoiceChips } from '../../../components/Chips';
+import { StoreSwitcher } from '../../../components/StoreSwitcher';
 import { Text } from '../../../components/Text';
+import { AskingScreen } from '../../../components/ai/AskingScreen';
 import { TextBox } from '../../../components/forms/TextBox';
 import { useSession } from '../../../store/session';
-import { AskingScreen } from '../AskingScreen';
 import { useAsking } from '../useAsking';
 
 export function ReportsScreen() {
   const [store] = useSession(session => session.stores);
   const asking = useAsking('/ai/reports', 'Report');
   const [prompt, setPrompt] = useState('');
+  const request = prompt.trim() && { prompt };
   const examples = reportExamples(store.name).map(label => ({
     label,
     value: label,
@@ -27,13 +29,10 @@ export function ReportsScreen() {
     <AskingScreen
       title="AI reports"
       kind="report"
-      asking={asking}
-      ask={{
-        label: 'Write the report',
-        disabled: !prompt.trim(),
-        onPress: () => asking.mutate({ prompt }),
-      }}
+      onOpen={asking.open}
+      footer={{ primary: asking.buttonFor('Write the report', request) }}
     >
+      <StoreSwitcher />
       <Card>
         <TextBox
           multiline

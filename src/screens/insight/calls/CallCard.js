@@ -1,5 +1,6 @@
 import { isPositive } from '@nameplate/common/money';
 import { useNavigation } from '@react-navigation/native';
+import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
@@ -13,6 +14,7 @@ export function CallCard({ suggestion, storeId }) {
   const { kind, customer, summary, offer, expectedValue } = suggestion;
   return (
     <Card
+      lead={<Avatar name={customer.name} />}
       title={customer.name}
       aside={<ReasonPill kind={kind} />}
       onPress={() =>

@@ -27,12 +27,8 @@ export function ContactCard({ customer }) {
     },
   );
   const allow = useSave(() => api.delete(`/ai/customers/${id}/do-not-contact`));
-  const running = ({ mutate, isPending }) => ({
-    onPress: mutate,
-    isBusy: isPending,
-  });
   const buttons = doNotContact
-    ? [{ icon: Phone, label: 'Allow calls again', ...running(allow) }]
+    ? [{ icon: Phone, label: 'Allow calls again', ...allow.button }]
     : [
         phone && {
           icon: Phone,
@@ -40,7 +36,7 @@ export function ContactCard({ customer }) {
           onPress: () => callPhone(phone),
         },
         { icon: ClipboardCheck, label: 'Outcome', onPress: outcome.open },
-        { icon: AlarmClock, label: 'Snooze', ...running(snooze) },
+        { icon: AlarmClock, label: 'Snooze', ...snooze.button },
       ];
 
   return (

@@ -41,11 +41,7 @@ export function OutcomeSheet({ toggle, path, storeId, onSaved }) {
         hint={`They stay off the call list ${rest}.`}
       />
       <TextField form={form} name="note" label="Note" multiline />
-      <Button
-        label="Save outcome"
-        isBusy={save.isPending}
-        onPress={form.handleSubmit(contact => save.mutate(contact))}
-      />
+      <Button label="Save outcome" {...save.button} />
     </Sheet>
   );
 }

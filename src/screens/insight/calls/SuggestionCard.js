@@ -11,6 +11,7 @@ import { Chip, ChipRow } from '../../../components/Chips';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
+import { ProductIcon } from '../../../components/ProductIcon';
 import { Text } from '../../../components/Text';
 import { colors, radius, space } from '../../../theme';
 import { shareText } from '../../../utils/handOver';
@@ -77,6 +78,7 @@ export function SuggestionCard({ suggestion, ownButtons }) {
       <Message text={message} />
       {offer && (
         <ListRow
+          lead={<ProductIcon product={offer} />}
           title={offer.name}
           note={dotted(
             `${format.count(offer.available)} in stock`,

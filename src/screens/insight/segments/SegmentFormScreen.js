@@ -23,10 +23,49 @@ const anyOf = (labels = []) =>
 const saveIfNamed = ({ name, ...rules }) =>
   name ? api.post('/ai/segments', { name, ...rules }) : { rules };
 
-export function SegmentFormScreen({ route, navigation }) {
-  const { rules } = route.params;
+function WhoFields({ form }) {
   const { stores } = useSession();
   const { data: labels } = useRecord('/products/labels');
+  return (
+    <Card>
+      <ChoiceField
+        form={form}
+        name="standing"
+        label="Start from"
+        options={orAny(optionsFrom(STANDINGS))}
+      />
+      {stores.length > 1 && (
+        <SelectField
+          form={form}
+          name="storeId"
+          label="Store"
+          options={orAny(optionsOf(stores))}
+        />
+      )}
+      <SelectField
+        form={form}
+        name="category"
+        label="Category owned"
+        options={anyOf(labels?.categories)}
+      />
+      <SelectField
+        form={form}
+        name="brand"
+        label="Brand owned"
+        options={anyOf(labels?.brands)}
+      />
+      <NumberField
+        form={form}
+        name="firstYear"
+        label="Year of first purchase"
+        placeholder="Any"
+      />
+    </Card>
+  );
+}
+
+export function SegmentFormScreen({ route, navigation }) {
+  const { rules } = route.params;
   const form = useSchemaForm(segmentForm, {
     name: '',
     ...rules,
@@ -46,39 +85,7 @@ export function SegmentFormScreen({ route, navigation }) {
       saveLabel={form.watch('name') ? 'Save and show' : 'Show customers'}
       onSaved={segment => navigation.replace('Segment', segment)}
     >
-      <Card>
-        <ChoiceField
-          form={form}
-          name="standing"
-          label="Start from"
-          options={orAny(optionsFrom(STANDINGS))}
-        />
-        {stores.length > 1 && (
-          <SelectField
-            form={form}
-            name="storeId"
-            label="Store"
-            options={orAny(optionsOf(stores))}
-          />
-        )}
-        <SelectField
-          form={form}
-          name="category"
-          label="Category owned"
-          options={anyOf(labels?.categories)}
-        />
-        <SelectField
-          form={form}
-          name="brand"
-          label="Brand owned"
-          options={anyOf(labels?.brands)}
-        />
-        <NumberField
-          form={form}
-          name="firstYear"
-          label="Year of first purchase"
-        />
-      </Card>
+      <WhoFields form={form} />
       <Card title="Spent in all">
         <Row align="flex-start">
           <MoneyField fill form={form} name="minSpend" label="At least" />

@@ -1,8 +1,6 @@
 import { isManager } from '@nameplate/common/roles';
 import Users from 'lucide-react-native/icons/users';
 import { useList, useRecord } from '../../../api/queries';
-import { Card } from '../../../components/Card';
-import { Fact, Facts } from '../../../components/Facts';
 import { Column } from '../../../components/Layout';
 import { PagedList } from '../../../components/PagedList';
 import { AllowanceNote } from '../../../components/ai/AllowanceNote';
@@ -11,34 +9,8 @@ import { useInsightFormat } from '../useInsightFormat';
 import { useToggle } from '../../../utils/useToggle';
 import { DeleteDialog } from '../../../components/DeleteDialog';
 import { ScreenWithDefinitions } from '../ScreenWithDefinitions';
-import { StandingPill } from '../pills';
 import { ComparisonCard } from './ComparisonCard';
-
-function MemberCard({ member, onPress }) {
-  const format = useInsightFormat();
-  return (
-    <Card
-      title={member.name}
-      aside={<StandingPill standing={member.standing} />}
-      onPress={onPress}
-    >
-      <Facts>
-        <Fact label="Spent" value={format.shortMoney(member.spent)} />
-        <Fact label="Purchases" value={format.count(member.purchases)} />
-        <Fact
-          label="Last purchase"
-          value={format.date(member.lastPurchaseOn)}
-        />
-        {member.chanceOfBuying !== null && (
-          <Fact
-            label="Chance of buying"
-            value={format.percent(member.chanceOfBuying)}
-          />
-        )}
-      </Facts>
-    </Card>
-  );
-}
+import { MemberCard } from './MemberCard';
 
 /** The customers who meet some `rules`. A saved segment also brings its `id`, `name` and `createdBy`. */
 export function SegmentScreen({ route, navigation: { navigate, replace } }) {
