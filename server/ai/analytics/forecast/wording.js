@@ -53,13 +53,15 @@ function seasonWords(season) {
 }
 
 export function summarise(forecast, currency) {
-  const { method, season, restock, slowStock } = forecast;
+  const { method, season, productId, restock, slowStock } = forecast;
+  const those = ({ count }, one, many) =>
+    productId
+      ? `It ${one}`
+      : countOf(count, `product ${one}`, `products ${many}`);
   return sentences(
     outlookWords(forecast, currency),
     method === 'seasonal' && seasonWords(season),
-    restock.count > 0 &&
-      `${countOf(restock.count, 'product needs', 'products need')} restocking.`,
-    slowStock.count > 0 &&
-      `${countOf(slowStock.count, 'product is', 'products are')} selling slowly.`,
+    restock.count > 0 && `${those(restock, 'needs', 'need')} restocking.`,
+    slowStock.count > 0 && `${those(slowStock, 'is', 'are')} selling slowly.`,
   );
 }

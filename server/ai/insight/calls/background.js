@@ -17,7 +17,8 @@ const MOST_SERIALS = 2;
 
 /** A customer's open jobs, and a poor rating that no later one has made good. */
 export const concernsOf = ({ storeIds, today }, customerId) => sql`
-  select j.id, j.number, j.type, j.appliance, j.rating, j.rating_comment as comment
+  select j.id, j.number, j.type, j.appliance, j.rating, j.rating_comment as comment,
+    ${nameFrom('stores', 'j.store_id')} as store
   from service_jobs j
   where j.customer_id = ${customerId} and j.store_id = any(${storeIds}) and (j.is_open or (
     j.rating <= ${POOR_RATING} and j.ended_at > ${addMonths(today, -RATING_COUNTS_FOR_MONTHS)}

@@ -28,6 +28,9 @@ export function wordConcern(context, customer) {
     title: words.title,
     summary: words.summary,
     reason: stacked(`${words.summary} Offers can wait.`, words.detail),
-    message: sentences(greeting(context, customer), words.pitch),
+    message: sentences(
+      greeting(context, { ...customer, storeName: concern.store }),
+      words.pitch,
+    ),
   };
 }

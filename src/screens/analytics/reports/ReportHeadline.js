@@ -1,3 +1,4 @@
+import { MEASURES } from '@nameplate/common/analytics';
 import { Card } from '../../../components/Card';
 import { Fact, Facts } from '../../../components/Facts';
 import { Column, Divider, Row } from '../../../components/Layout';
@@ -25,6 +26,7 @@ export function ReportHeadline({
           </Text>
           <Change pair={total[lead]} measure={lead} />
         </Row>
+        <Text variant="caption">{MEASURES[lead].label} overall</Text>
       </Column>
       <Divider />
       <Text variant="strong">Understood as</Text>

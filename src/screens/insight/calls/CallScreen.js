@@ -12,7 +12,7 @@ import { useFormat } from '../../../utils/useFormat';
 import { AppliancesCard } from '../AppliancesCard';
 import { ContactCard } from './ContactCard';
 import { Suggestions } from './Suggestions';
-import { useSuggestionSteps } from './useSuggestionSteps';
+import { soleOf, useSuggestionSteps } from './useSuggestionSteps';
 
 function EarlierCalls({ contacts }) {
   const format = useFormat();
@@ -41,7 +41,10 @@ export function CallScreen({ route, navigation: { navigate } }) {
   );
 
   return (
-    <Screen title="Call a customer" {...useSuggestionSteps(suggestions[0])}>
+    <Screen
+      title="Call a customer"
+      {...useSuggestionSteps(soleOf(suggestions))}
+    >
       <Page onRefresh={query.refetch}>
         <Loaded query={query}>
           {({ customer, appliances, contacts }) => (

@@ -66,7 +66,7 @@ function Steps({ suggestion }) {
 
 /**
  * A suggestion for one customer, or a segment's campaign, which has no kind or evidence.
- * The foot of the screen acts on the first, so only the others need `ownButtons`.
+ * It needs `ownButtons` unless those at the foot of the screen act on it.
  */
 export function SuggestionCard({ suggestion, ownButtons }) {
   const { navigate } = useNavigation();

@@ -45,7 +45,7 @@ export function Suggestions({ customer, suggestions, action }) {
         <SuggestionCard
           key={index}
           suggestion={suggestion}
-          ownButtons={index > 0}
+          ownButtons={suggestions.length > 1}
         />
       ))}
       {customer.doNotContact && (

@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { copyText } from '../../../utils/handOver';
 
+/** With several, buttons at the foot of the screen would not say which they act on. */
+export const soleOf = (suggestions = []) =>
+  suggestions.length === 1 ? suggestions[0] : undefined;
+
 /** The buttons that act on a suggestion, as a Screen's `primary` and `secondary`. */
 export function useSuggestionSteps(suggestion) {
   const { navigate } = useNavigation();

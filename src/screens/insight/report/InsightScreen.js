@@ -13,13 +13,13 @@ import { AllowanceNote } from '../../../components/ai/AllowanceNote';
 import { SavedFooter } from '../../../components/ai/SavedFooter';
 import { useFormat } from '../../../utils/useFormat';
 import { ScreenWithDefinitions } from '../ScreenWithDefinitions';
-import { useSuggestionSteps } from '../calls/useSuggestionSteps';
+import { soleOf, useSuggestionSteps } from '../calls/useSuggestionSteps';
 import { InsightReport } from './InsightReport';
 
 function InsightFrame({ insight, children }) {
   const { navigate } = useNavigation();
   const steps = useSuggestionSteps(
-    insight?.campaign ?? insight?.suggestions[0],
+    insight?.campaign ?? soleOf(insight?.suggestions),
   );
   const seeCustomers = insight?.campaign && {
     label: 'See customers',
