@@ -3,6 +3,8 @@ import { size, space } from '../theme';
 import { Text } from './Text';
 import { Surface } from './Touchable';
 
+const LONGEST_IN_A_COLUMN = 40;
+
 /** Lays Facts out in two columns. */
 export function Facts({ children }) {
   return <View style={styles.grid}>{children}</View>;
@@ -12,10 +14,11 @@ export function Facts({ children }) {
 export function Fact({ label, value, tone, wide, onPress, children }) {
   const hasValue = Boolean(value) || value === 0;
   if (!hasValue && !children) return null;
+  const isWide = wide || value?.length > LONGEST_IN_A_COLUMN;
   return (
     <Surface
       onPress={onPress}
-      style={[styles.cell, wide && styles.wide, onPress && styles.link]}
+      style={[styles.cell, isWide && styles.wide, onPress && styles.link]}
     >
       <Text variant="caption">{label}</Text>
       {hasValue && (
@@ -38,5 +41,6 @@ const styles = StyleSheet.create({
   },
   cell: { width: '48.5%', gap: 1 },
   wide: { width: '100%' },
-  link: { minHeight: size.touch, marginBottom: -7 },
+  // The touch target reaches into the gap below, so that rows stay evenly spaced.
+  link: { minHeight: size.touch, paddingBottom: 7, marginBottom: -7 },
 });

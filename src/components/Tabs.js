@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
   line: { flexGrow: 1, paddingHorizontal: space.xs },
   tab: {
     flexGrow: 1,
+    minWidth: size.touch,
     minHeight: size.touch,
     paddingHorizontal: space.md,
     alignItems: 'center',

@@ -26,4 +26,7 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ ...typography, fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  ...typography,
+  fill: { flex: 1, minWidth: 0 },
+});

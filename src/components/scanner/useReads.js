@@ -1,6 +1,7 @@
 import { cleanCode } from '@nameplate/common/text';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { Vibration } from 'react-native';
+import { takingTurns } from '../../utils/turns';
 
 const READS_SHOWN = 3;
 const BUZZ_MS = { good: 40, waiting: 150, bad: 400 };
@@ -10,8 +11,13 @@ const BUZZ_MS = { good: 40, waiting: 150, bad: 400 };
  * serial never overtakes the barcode before it. `reads` are the latest outcomes.
  */
 export function useReads(onCode) {
-  const [waiting, setWaiting] = useState([]);
+  const [inTurn] = useState(takingTurns);
+  const [waitingCount, setWaitingCount] = useState(0);
   const [reads, setReads] = useState([]);
+
+  // Empty once the scanner has closed, which drops the codes that still wait.
+  const taker = useRef(null);
+  useImperativeHandle(taker, () => onCode);
 
   function report(outcome) {
     Vibration.vibrate(BUZZ_MS[outcome.tone]);
@@ -21,25 +27,21 @@ export function useReads(onCode) {
     ]);
   }
 
-  const handOver = useEffectEvent(async ({ code }) => {
+  async function handOver(code) {
     try {
-      report(await onCode(code));
+      if (taker.current) report(await taker.current(code));
     } catch (error) {
       report({ tone: 'bad', message: error.message });
     }
-    setWaiting(entries => entries.slice(1));
-  });
-
-  const [next] = waiting;
-  useEffect(() => {
-    if (next) handOver(next);
-  }, [next]);
-
-  function read(text) {
-    // An object, so that the same code twice in a row is still two entries.
-    const entry = { code: cleanCode(text) };
-    if (entry.code) setWaiting(entries => [...entries, entry]);
+    setWaitingCount(count => count - 1);
   }
 
-  return { reads, read, report, isBusy: Boolean(next) };
+  function read(text) {
+    const code = cleanCode(text);
+    if (!code) return;
+    setWaitingCount(count => count + 1);
+    inTurn(() => handOver(code));
+  }
+
+  return { reads, read, report, isBusy: waitingCount > 0 };
 }

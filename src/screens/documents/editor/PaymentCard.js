@@ -6,9 +6,9 @@ import { SelectBox } from '../../../components/forms/SelectBox';
 import { Row } from '../../../components/Layout';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
+import { useAccountsOf } from '../../../store/accounts';
 import { useDraftField, useEdit, useFieldError } from '../../../store/editor';
 import { withFields } from '../../../store/editor/draft';
-import { useSession } from '../../../store/session';
 import { optionsOf } from '../../../utils/options';
 import { useFormat } from '../../../utils/useFormat';
 import { SumRow } from '../lines/SumRow';
@@ -47,9 +47,7 @@ function Credits({ draft, figures }) {
 
 function Account({ storeId }) {
   const account = useDraftField('accountId');
-  const accounts = useSession(session => session.accounts).filter(
-    other => other.storeId === storeId,
-  );
+  const accounts = useAccountsOf(storeId);
   return (
     <SelectBox
       fill
