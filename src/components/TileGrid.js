@@ -4,12 +4,19 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `tiles` of `{ label, icon, onPress }`, four to a line. */
+const COLUMNS = 4;
+
+/** `tiles` are `{ label, icon, onPress }`. */
 export function TileGrid({ tiles }) {
+  const width = `${Math.floor(100 / Math.min(tiles.length, COLUMNS))}%`;
   return (
     <View style={styles.grid}>
       {tiles.map(({ label, icon, onPress }) => (
-        <Touchable key={label} onPress={onPress} style={styles.tile}>
+        <Touchable
+          key={label}
+          onPress={onPress}
+          style={[styles.tile, { width }]}
+        >
           <IconTile icon={icon} />
           <Text variant="tag" align="center" style={styles.label}>
             {label}
@@ -22,6 +29,6 @@ export function TileGrid({ tiles }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
-  tile: { width: '25%', alignItems: 'center', gap: space.xs },
+  tile: { alignItems: 'center', gap: space.xs },
   label: { fontFamily: fonts.semiBold },
 });

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { dropCache, openCache, ownerOf } from './cache';
+import { restoreClock } from './clock';
 import { useDevice } from './device';
 import { restoreDrafts } from './drafts';
 
@@ -12,6 +13,7 @@ const STORAGE_KEY = 'session';
 export const useSession = create(() => ({ isRestored: false, token: null }));
 
 export async function restoreSession() {
+  await restoreClock();
   const stored = await useDevice.getState().storage.getItem(STORAGE_KEY);
   const session = JSON.parse(stored);
   if (session) {

@@ -31,6 +31,9 @@ function SourcePicker({ draft }) {
     },
     { enabled: picking.isOpen },
   );
+  const unchosen = draft.lines.some(line => line.serials.length > 0)
+    ? 'Found by serial'
+    : 'Choose, or scan a serial';
   const follow = ({ id }) =>
     readDocument(id).then(
       source => edit(following, source),
@@ -43,7 +46,7 @@ function SourcePicker({ draft }) {
         wide
         field="sourceDocumentId"
         label={`From ${noun}`}
-        value={draft.sources[0]?.number ?? 'Choose, or scan a serial'}
+        value={draft.sources[0]?.number ?? unchosen}
         onPress={picking.open}
       />
       <SearchSheet
