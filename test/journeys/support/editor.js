@@ -17,6 +17,8 @@ export async function openDocument(phone, { number }) {
 /** Taps a button of the topmost sheet, and waits for the sheet to go. */
 export async function leaveSheet(phone, name = 'Done') {
   const button = phone.page.getByRole('dialog').getByRole('button', { name });
+  await button.last().waitFor();
+  await phone.look();
   await button.last().click();
   await button.waitFor({ state: 'detached' });
 }

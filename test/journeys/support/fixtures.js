@@ -26,6 +26,7 @@ export function phoneOn(page, look = () => {}) {
   const phone = {
     page,
     control,
+    look,
     async tap(name, role = 'button') {
       await control(role, name).waitFor();
       await look();
