@@ -1,3 +1,4 @@
+import { MAX_PART_QTY } from '@nameplate/common/schemas/products';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { Button } from '../../components/Button';
@@ -10,8 +11,6 @@ import { FieldFrame } from '../../components/forms/FieldFrame';
 import { SwitchField, useField } from '../../components/forms/fields';
 import { ProductPicker } from '../../components/pickers/ProductPicker';
 import { useToggle } from '../../utils/useToggle';
-
-const MOST_OF_A_PART = 1000;
 
 /** A list of other products, each with a quantity if it `isCounted`. */
 function ProductsField({ form, name, addLabel, isCounted }) {
@@ -35,7 +34,7 @@ function ProductsField({ form, name, addLabel, isCounted }) {
             <Stepper
               name={link.name}
               value={link.qty}
-              max={MOST_OF_A_PART}
+              max={MAX_PART_QTY}
               onChange={qty => count(link, qty)}
             />
           )}
