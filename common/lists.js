@@ -17,5 +17,8 @@ export function groupBy(items, keyOf) {
   return groups;
 }
 
-export const pick = (record, fields) =>
-  Object.fromEntries(fields.map(field => [field, record[field]]));
+export function pick(record, fields) {
+  const picked = {};
+  for (const field of fields) picked[field] = record[field];
+  return picked;
+}

@@ -16,7 +16,7 @@ import {
 } from './fields.js';
 
 export const MAX_LINES = 1000;
-export const MAX_SERIALS = 10_000;
+const MAX_SERIALS = 10_000;
 
 const documentType = z.enum(
   Object.keys(DOCUMENT_TYPES),

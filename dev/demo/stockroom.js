@@ -31,7 +31,7 @@ export const newSerials = ({ date, random }, product, count) =>
   );
 
 /** Buys `{ product, qty }` items on credit, each from the supplier of its brand. */
-export async function buy(day, store, items) {
+async function buy(day, store, items) {
   const supplierOf = ({ product }) =>
     day.suppliers.find(({ name }) =>
       SUPPLIERS[name]?.includes(product.brand),

@@ -1,4 +1,3 @@
-import { Socket } from 'node:net';
 import pg from 'pg';
 
 const { builtins, getTypeParser } = pg.types;
@@ -90,13 +89,6 @@ async function inTransaction(pool, work) {
   }
 }
 
-/** Sends the queries that are started together as one packet. */
-class BatchingSocket extends Socket {
-  uncork() {
-    process.nextTick(() => super.uncork());
-  }
-}
-
 /** `connection` is whatever `pg` takes: `{ connectionString }` or its parts. */
 export function openDatabase(connection) {
   const pool = new pg.Pool({
@@ -104,7 +96,6 @@ export function openDatabase(connection) {
     types,
     // Queries started together on one transaction share a round trip, and run in order.
     pipeline: true,
-    stream: () => new BatchingSocket(),
     connectionTimeoutMillis: 10_000,
     options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
   });

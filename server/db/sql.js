@@ -7,8 +7,14 @@ import sql, { empty, join, raw } from 'sql-template-tag';
 
 export { empty, join, raw, sql };
 
-const snakeCase = name =>
-  name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+const columnNames = new Map();
+
+function snakeCase(field) {
+  if (!columnNames.has(field))
+    columnNames.set(field, field.replace(/[A-Z]/g, '_$&').toLowerCase());
+  return columnNames.get(field);
+}
+
 export const column = field => raw(snakeCase(field));
 export const columns = fields => raw(fields.map(snakeCase).join(', '));
 

@@ -10,7 +10,6 @@ const HEADER = [
   'storeId',
   'type',
   'status',
-  'number',
   'partyId',
   'warehouseId',
   'toWarehouseId',
@@ -64,25 +63,20 @@ const USE = {
   cost: 'numeric',
 };
 
-/** Stores a draft or a posted document in place of any draft before it, and numbers a posted one. */
-export function writeDocument({ db, company, now, today }, document) {
+/** Stores a draft or a posted document in place of any draft before it. */
+export function writeDocument({ db, company, now }, document) {
   const { id, lines, replacesDraft } = document;
-  const { counting = sql``, number } =
-    document.status === 'posted'
-      ? nextNumber(document, DOCUMENT_TYPES[document.type].prefix, today)
-      : {};
   const header = {
     ...pick(document, HEADER),
     id,
     companyId: company.id,
-    number,
     savedAt: now,
   };
   return Promise.all([
     replacesDraft &&
       db.run(sql`delete from document_lines where document_id = ${id}`),
     db.run(
-      sql`${counting} insert into documents ${valuesOf(header)} on conflict (id) do update set ${NEW_HEADER}`,
+      sql`insert into documents ${valuesOf(header)} on conflict (id) do update set ${NEW_HEADER}`,
     ),
     db.run(
       insertAll('document_lines', lines, LINE, {
@@ -91,6 +85,17 @@ export function writeDocument({ db, company, now, today }, document) {
       }),
     ),
   ]);
+}
+
+export function numberDocument({ db, today }, document) {
+  const { counting, number } = nextNumber(
+    document,
+    DOCUMENT_TYPES[document.type].prefix,
+    today,
+  );
+  return db.run(
+    sql`${counting} update documents set number = ${number} where id = ${document.id}`,
+  );
 }
 
 const TYPES_THAT_STAY_OPEN = Object.keys(DOCUMENT_TYPES).filter(

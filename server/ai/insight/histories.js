@@ -25,7 +25,7 @@ const repeatedRepairs = ({ storeIds, today }, customerIds) => sql`
   where j.customer_id = any(${customerIds}) and j.store_id = any(${storeIds})
     and j.type = 'repair' and j.status = 'done'
     and j.ended_at > ${addMonths(today, -REPAIRS_COUNT_FOR_MONTHS)}
-  group by u.id having count(*) > 1`;
+  group by u.id, u.company_id having count(*) > 1`;
 
 async function addMissingProducts({ db }, products, lines) {
   const ids = unique(lines.map(line => line.productId)).filter(

@@ -29,6 +29,8 @@ create table documents (
   refund numeric(12, 2) not null,
   subsidy_amount numeric(12, 2) not null,
   use_credit boolean not null,
+  -- A sale return whose credit is kept for the sale that will follow it.
+  is_exchange boolean not null default false,
   is_opening boolean not null,
   channel text not null check (channel in ('shop', 'phone', 'online', 'trade')),
   due_date date,

@@ -52,7 +52,7 @@ create index on stock_movements (reservation_id) where reservation_id is not nul
 create trigger append_only before update or delete on stock_movements execute function refuse_change();
 
 create table serial_units (
-  id uuid primary key,
+  id uuid not null,
   company_id uuid not null,
   product_id uuid not null,
   serial text not null,
@@ -73,7 +73,7 @@ create table serial_units (
   is_void boolean not null,
   moved_at timestamptz not null,
   changed_in xid8 not null default pg_current_xact_id(),
-  unique (id, company_id),
+  primary key (id, company_id),
   constraint serial_once unique (serial_key, company_id),
   foreign key (product_id, company_id) references products (id, company_id),
   foreign key (store_id, company_id) references stores (id, company_id),

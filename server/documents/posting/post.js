@@ -13,7 +13,12 @@ import { getDocument } from '../read.js';
 import { withFlagsFor } from '../remarks.js';
 import { effectsOf } from '../types/index.js';
 import { checkPaid } from '../types/money.js';
-import { announceDocument, writeDocument, writeEffects } from '../write.js';
+import {
+  announceDocument,
+  numberDocument,
+  writeDocument,
+  writeEffects,
+} from '../write.js';
 import { checkComplete } from './checks.js';
 import { checkNotAlreadyCounted } from './lateArrival.js';
 import { checkSources } from './sources.js';
@@ -79,12 +84,14 @@ export async function postDocument(context, id, given) {
   const { document, sources, effects } = await plan(context, id, draft, stored);
   checkPaid(document, effects.payable, context.company.currency);
 
-  const [, , posted] = await Promise.all([
+  const [, , , posted] = await Promise.all([
     writeDocument(
       context,
       given ? document : { ...document, draftHash: stored.draftHash },
     ),
     writeEffects(context, document, effects, document.type),
+    // Last, because from here to the commit a store's postings take turns.
+    numberDocument(context, document),
     getDocument(context, id),
   ]);
   announceDocument(

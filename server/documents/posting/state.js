@@ -1,5 +1,5 @@
 // Locks and reads all that a document's effects depend on. Every posting locks
-// in one order: documents, parties, levels, units, its number, then balances.
+// in one order: documents, parties, levels, units, balances, then its number.
 import { unique } from '@nameplate/common/lists';
 import { freeCredits, lockParties, openDebts } from '../../books/credits.js';
 import { join, sql } from '../../db/sql.js';
