@@ -67,11 +67,17 @@ const ignore = () => {};
 async function inTransaction(pool, work) {
   const client = await pool.connect();
   let hasEnded = false;
-  // Work that outlives a failed sibling must not run outside the transaction.
-  const send = query =>
-    hasEnded
-      ? Promise.reject(new Error('The transaction has ended.'))
-      : client.query(query);
+  let firstFailure;
+  async function send(query) {
+    // Work that outlives a failed sibling must not run outside the transaction.
+    if (hasEnded) throw new Error('The transaction has ended.');
+    try {
+      return await client.query(query);
+    } catch (error) {
+      // Queries behind a failed one say only that the transaction is aborted.
+      throw (firstFailure ??= error);
+    }
+  }
   const db = { ...queriesOn(send), transaction: inner => inner(db) };
   let isBroken = false;
   try {

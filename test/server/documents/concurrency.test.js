@@ -132,3 +132,14 @@ test('the database itself refuses negative stock, a changed journal and a foreig
     { code: '23503' },
   );
 });
+
+test('queries sent behind a failed one report its cause', async () => {
+  const secondOfTwo = async db => {
+    const [, second] = await Promise.allSettled([
+      db.run(sql`select 1 / 0`),
+      db.run(sql`select 1`),
+    ]);
+    throw second.reason;
+  };
+  await assert.rejects(server.db.transaction(secondOfTwo), /division by zero/);
+});
