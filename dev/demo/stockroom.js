@@ -1,5 +1,6 @@
 // Posting, and keeping the shelves full enough to post from.
 import { randomUUID } from 'node:crypto';
+import { formatDate } from '@nameplate/common/dates';
 import { groupBy } from '@nameplate/common/lists';
 import { SUPPLIERS } from './people.js';
 
@@ -23,11 +24,13 @@ export async function post(
   return document;
 }
 
-export const newSerials = ({ date, random }, product, count) =>
+let lastSerial = 1000;
+
+// No day is lived twice, so the date and a count make a serial unique.
+export const newSerials = ({ date }, product, count) =>
   Array.from(
     { length: count },
-    () =>
-      `${product.model}-${date.slice(2, 4)}${date.slice(5, 7)}${random.between(100_000, 999_999)}`,
+    () => `${product.model}-${formatDate(date, 'YYMMDD')}${++lastSerial}`,
   );
 
 /** Buys `{ product, qty }` items on credit, each from the supplier of its brand. */

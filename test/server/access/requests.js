@@ -1,4 +1,5 @@
 // Makes well-formed requests from a route's own schemas, so that tests cover new routes by themselves.
+import { addDays, localDate } from '@nameplate/common/dates';
 import { z } from 'zod';
 import { apiRoutes } from '../../../server/routes.js';
 
@@ -7,6 +8,8 @@ export const walkedRoutes = apiRoutes.filter(
   ({ route }) => route !== 'POST /auth/sign-out',
 );
 
+const daysFromNow = days => addDays(localDate(Date.now(), 'UTC'), days);
+
 const TEXTS = {
   serial: 'A1',
   code: 'A1',
@@ -14,7 +17,7 @@ const TEXTS = {
   password: 'long enough',
   currency: 'CNY',
   timeZone: 'UTC',
-  from: '2026-06-01',
+  from: daysFromNow(-30),
   text: '1 TV',
   prompt: 'sales this month',
 };
@@ -28,8 +31,7 @@ function sampleOf(schema, ids, name) {
     return schema.enum.includes('sale') ? 'sale' : schema.enum[0];
   if (schema.format === 'uuid') return ids[name] ?? ids.accountId;
   if (name in TEXTS) return TEXTS[name];
-  if (schema.format === 'date')
-    return new Date(Date.now() + 86_400_000).toISOString().slice(0, 10);
+  if (schema.format === 'date') return daysFromNow(1);
   if (schema.format === 'date-time') return new Date().toISOString();
   if (schema.type === 'array')
     return [sampleOf(schema.items, ids, name.replace(/s$/, ''))];
