@@ -52,16 +52,30 @@ async function readSelling(context, periods) {
   return { running, stores, salespeople, channels };
 }
 
+/** Ranks on this period's sales alone, and reads the other figures only for the few that lead. */
+async function readBestSellers(context, question) {
+  const { period } = question;
+  const read = async narrowed =>
+    (
+      await readFigures(
+        context,
+        { ...question, ...narrowed },
+        { products: BEST_SELLERS },
+      )
+    ).products;
+  const leaders = await read({ before: period, measures: ['sales'] });
+  return read({ filters: { product: leaders.map(leader => leader.key) } });
+}
+
 async function readGoods(context, periods) {
-  const { total, categories, products } = await readFigures(
-    context,
-    { ...periods, measures: ['sales', 'units'] },
-    {
+  const question = { ...periods, measures: ['sales', 'units'] };
+  const [bestSellers, { total, categories }] = await Promise.all([
+    readBestSellers(context, question),
+    readFigures(context, question, {
       categories: { by: 'category', limit: MOST_GROUPS },
-      products: BEST_SELLERS,
-    },
-  );
-  return { ...total, categories, bestSellers: products };
+    }),
+  ]);
+  return { ...total, categories, bestSellers };
 }
 
 async function readCostFigures(context, { period, before }) {

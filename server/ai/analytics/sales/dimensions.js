@@ -3,24 +3,24 @@ import { nameFrom, sql } from '../../../db/sql.js';
 
 const record = (field, table) => ({ field, name: nameFrom(table, 'g.key') });
 
-const productLabel = (key, whenEmpty) => ({
-  field: 'productId',
-  ofProduct: key,
+const productLabel = (field, whenEmpty) => ({
+  field,
+  isOfProduct: true,
   name: sql`coalesce(nullif(g.key, ''), ${whenEmpty})`,
 });
 
 /**
  * What sales can be grouped and filtered by. Entries `e` are summed by `field`,
- * which is a column or what `derive` makes. `ofProduct` groups those sums once
- * more, by a column of products `p`. `name` words the key of a group `g`.
+ * which is their column, their product's or what `derive` makes. `name` words the
+ * key of a group `g`.
  */
 export const DIMENSIONS = {
   store: record('storeId', 'stores'),
   salesperson: record('salespersonId', 'users'),
   customer: record('partyId', 'parties'),
   product: record('productId', 'products'),
-  category: productLabel(sql`p.category`, 'No category'),
-  brand: productLabel(sql`p.brand`, 'No brand'),
+  category: productLabel('category', 'No category'),
+  brand: productLabel('brand', 'No brand'),
   channel: {
     field: 'channel',
     name: sql`${JSON.stringify(CHANNEL_LABELS)}::jsonb ->> g.key`,
@@ -40,4 +40,4 @@ export const DIMENSIONS = {
 };
 
 export const isAboutGoods = dimension =>
-  DIMENSIONS[dimension]?.field === 'productId';
+  dimension === 'product' || Boolean(DIMENSIONS[dimension]?.isOfProduct);

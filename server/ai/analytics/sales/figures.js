@@ -24,19 +24,16 @@ export const BEST_SELLERS = { by: 'product', order: 'most', limit: 5 };
 
 function listOf(list, measures, dimensions) {
   const { by, order = 'all', measure = measures[0], limit = null } = list;
-  const { field, ofProduct, name } = DIMENSIONS[by];
-  const key = ofProduct ?? column(field);
+  const { field, name } = DIMENSIONS[by];
+  const key = column(field);
   const [rank, belongs] = ORDERS[order](
     figure(measure, 'Now'),
     figure(measure, 'Before'),
   );
-  const isGrouped =
-    !ofProduct && dimensions.every(other => other.field === field);
+  const isGrouped = dimensions.every(other => other.field === field);
   const groups = isGrouped
     ? sql`select ${key} as key, * from sums`
-    : sql`
-      select ${key} as key, ${addedUp(measures)}
-      from sums ${when(ofProduct, sql`join products p on p.id = product_id`)} group by 1`;
+    : sql`select ${key} as key, ${addedUp(measures)} from sums group by 1`;
   return jsonList(sql`
     select g.key::text, ${name} as name, ${pairsOf(measures)}
     from (
@@ -46,9 +43,9 @@ function listOf(list, measures, dimensions) {
 }
 
 function condition({ company }, [dimension, keys]) {
-  const { field, ofProduct } = DIMENSIONS[dimension];
-  return ofProduct
-    ? sql`e.product_id in (select id from products p where company_id = ${company.id} and ${ofProduct} = any(${keys}))`
+  const { field, isOfProduct } = DIMENSIONS[dimension];
+  return isOfProduct
+    ? sql`e.product_id in (select id from products where company_id = ${company.id} and ${column(field)} = any(${keys}))`
     : sql`e.${column(field)} = any(${keys})`;
 }
 
@@ -65,12 +62,14 @@ function sumsOf(context, question, dimensions) {
       sum(${column(sum)}) filter (where is_now) as ${column(`${sum}Now`)},
       sum(${column(sum)}) filter (where is_before) as ${column(`${sum}Before`)}`,
   );
+  const needsProducts = dimensions.some(({ isOfProduct }) => isOfProduct);
   const conditions = Object.entries(question.filters ?? {}).map(filter =>
     condition(context, filter),
   );
   return sql`
     select ${join([...fields.values(), ...totals])}
     from (${entriesFor(context, question, sums)}) e
+    ${when(needsProducts, sql`join products on products.id = e.product_id`)}
     where ${join([sql`true`, ...conditions], ' and ')}
     group by ${fields.size > 0 ? join([...fields.keys()].map(column)) : sql`()`}`;
 }
