@@ -2,7 +2,7 @@ import { totalOf } from '@nameplate/common/lists';
 import { page } from '../db/paging.js';
 import { jsonList, matches, sql, when } from '../db/sql.js';
 import { found } from '../http/refusals.js';
-import { LEVEL_FIELDS } from '../stock/queries.js';
+import { LEVEL_FIELDS, inStores } from '../stock/queries.js';
 
 // These fragments expect products under the name p.
 const COMPONENTS = jsonList(sql`
@@ -21,9 +21,6 @@ export const PRODUCT_FIELDS = sql`
   p.is_accessory, p.subsidy_category, p.low_stock_level, p.warranty_months`;
 
 export const HAS_MOVED = sql`exists (select from stock_movements m where m.product_id = p.id)`;
-
-const inStores = storeIds => sql`
-  l.warehouse_id = any(array(select id from warehouses where store_id = any(${storeIds})))`;
 
 const stockIn = storeIds =>
   jsonList(

@@ -7,6 +7,10 @@ export const LEVEL_FIELDS = sql`
   l.qty - l.reserved - l.held as available, l.value::text,
   round(l.value / greatest(l.qty, 1), 2)::text as "avgCost"`;
 
+/** True for a row whose warehouse is in one of the stores. */
+export const inStores = storeIds =>
+  sql`warehouse_id = any(array(select id from warehouses where store_id = any(${storeIds})))`;
+
 export function listStock({ db, company, storeIds }, query) {
   const { q, productId, warehouseId } = query;
   // A product asked for by id is shown even if it is disabled.

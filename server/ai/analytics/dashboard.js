@@ -4,9 +4,9 @@ import { seesCost } from '@nameplate/common/roles';
 import { range } from 'd3-array';
 import { readProfit } from '../../accounts/profit.js';
 import { sql } from '../../db/sql.js';
+import { inStores } from '../../stock/queries.js';
 import { BEST_SELLERS, readFigures } from './sales/figures.js';
 import { daysIn, periodBefore } from './sales/periods.js';
-import { inWarehousesOf } from './sales/stores.js';
 
 const MOST_POINTS = 31;
 const MOST_GROUPS = 50;
@@ -84,7 +84,7 @@ async function readCostFigures(context, { period, before }) {
     readProfit(context, before),
     context.db.row(sql`
       select coalesce(sum(value) + sum(loaned_value), 0.00) as stock_value from stock_levels
-      where ${inWarehousesOf(context)}`),
+      where ${inStores(context.storeIds)}`),
   ]);
   return {
     profit: { now: current.profit, before: earlier.profit },

@@ -1,6 +1,6 @@
 import { addDays, instantAt } from '@nameplate/common/dates';
 import { join, sql, when } from '../../../db/sql.js';
-import { inWarehousesOf } from '../sales/stores.js';
+import { inStores } from '../../../stock/queries.js';
 import { firstDayOf, monthIndex } from './months.js';
 
 const NEW_FOR_DAYS = 60;
@@ -28,7 +28,7 @@ export function readGoods(context, { category, productId }, months) {
       from products p
       left join (
         select product_id, sum(qty - reserved - held) as available, sum(value) as value
-        from stock_levels where ${inWarehousesOf(context)} group by 1) stock on stock.product_id = p.id
+        from stock_levels where ${inStores(context.storeIds)} group by 1) stock on stock.product_id = p.id
       left join (${promises(context)}) promises on promises.product_id = p.id
       left join (
         select product_id, json_build_array(${join(monthly)}) as sold from sales_entries
@@ -60,7 +60,7 @@ export async function withoutNewcomers(context, goods, months) {
     sql`
       select given.id from unnest(${unproven}::uuid[]) as given (id) where not exists (
         select from stock_movements
-        where product_id = given.id and ${inWarehousesOf(context)} and moved_at < ${instantAt(newSince, company.timeZone)})`,
+        where product_id = given.id and ${inStores(context.storeIds)} and moved_at < ${instantAt(newSince, company.timeZone)})`,
     { replan: true },
   );
   const newcomers = new Set(rows.map(row => row.id));

@@ -1,7 +1,6 @@
 import { inWords } from '@nameplate/common/prose';
 import { isHeadquarters } from '@nameplate/common/roles';
 import { listStores } from '../../../company/stores.js';
-import { sql } from '../../../db/sql.js';
 
 /** What to call the stores in scope. */
 export async function nameOfStores(context) {
@@ -13,6 +12,3 @@ export async function nameOfStores(context) {
   if (isWholeChain) return 'All stores';
   return inWords((await listStores(context)).map(store => store.name));
 }
-
-export const inWarehousesOf = ({ storeIds }) =>
-  sql`warehouse_id = any(array(select id from warehouses where store_id = any(${storeIds})))`;
